@@ -1,0 +1,84 @@
+import type * as z from 'zod/mini';
+import type { Http } from '@/lib/net/http';
+import type { RobotClient } from '@/lib/robot/client';
+import type { RobotFamily, WifiNetwork } from '@/lib/robot/model';
+import type { Clock } from '@/lib/util/clock';
+
+/** The token of a robot that asks for no secret. */
+export const OPEN_ACCESS = 'open';
+
+export interface Identity {
+  /** Null where the serial itself is behind a password. */
+  serial: string | null;
+  model: string;
+  firmwareVersion: string;
+  /** Whether a client may follow an event stream. */
+  hasStream: boolean;
+}
+
+/** What pairing needs from the owner: a press on the robot, a user name and password, or its label's code. */
+export type PairingProof = 'button' | 'login' | 'label_code';
+
+export interface PairingRequest {
+  /** The same id on every try of one pairing. */
+  id: string;
+  timeZone: string;
+  /** What the owner typed; empty on the first try. A label's code comes as the password. */
+  username: string;
+  password: string;
+}
+
+export type JoinState =
+  { state: 'joining' | 'wrong_password' | 'network_not_found' } | { state: 'joined'; address: string | null };
+
+export interface WifiSetup {
+  /** Where the robot answers on its own network, as `host:port`. */
+  addresses: string[];
+  /** False where a wrong password only ever shows as a robot that does not come back. */
+  reportsWrongPassword: boolean;
+  listNetworks(http: Http): Promise<WifiNetwork[]>;
+  join(http: Http, ssid: string, password: string): Promise<void>;
+  readJoinState(http: Http): Promise<JoinState>;
+}
+
+export interface Note<Value> {
+  get(): Value;
+  /** `get` gives the value at once. The promise settles, never failing, when the write has ended. */
+  set(value: Value): Promise<void>;
+}
+
+/** What a driver remembers of one robot between connections and restarts. JSON only, and small. */
+export interface Notebook {
+  open<Value>(name: string, schema: z.ZodMiniType<Value>, initial: Value): Note<Value>;
+}
+
+export interface ClientContext {
+  http: Http;
+  identity: Identity;
+  token: string;
+  clock: Clock;
+  notebook: Notebook;
+  /** The phone's IANA zone, for robots that hold none. */
+  phoneTimeZone(): string;
+  newId(): string;
+}
+
+/** One family of robots. */
+export interface Driver {
+  family: RobotFamily;
+  /** The mDNS service name without underscores or protocol, and where its records hold the serial. */
+  service: { name: string; serialOf(instanceName: string, txt: Record<string, string>): string | null };
+  /** Ports to try where an address names none. */
+  ports: number[];
+  proof: PairingProof;
+  wifiSetup?: WifiSetup;
+
+  /**
+   * Asks who is there, and fails as `bad_answer` where that is no robot of this family. `token` is sent
+   * only after the device has shown itself to be of this family and hides its serial without it.
+   */
+  identify(http: Http, token?: string): Promise<Identity>;
+  /** Gives the token. Fails as `not_pairing` or `unauthorized` while the proof is missing or wrong. */
+  pair(http: Http, request: PairingRequest): Promise<string>;
+  connect(context: ClientContext): Promise<RobotClient>;
+}

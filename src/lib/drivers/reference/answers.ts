@@ -1,0 +1,213 @@
+import { toByteArray } from 'base64-js';
+import * as z from 'zod/mini';
+import { assertMapSize } from '@/lib/map/grid';
+import { parseJson, tryParseJson } from '@/lib/net/http';
+import type { WireAnswer } from '@/lib/net/transport';
+import { RobotError, type FailureKind } from '@/lib/robot/errors';
+import {
+  EVENT_TYPES,
+  OBSTACLE_TYPES,
+  ROBOT_STATES,
+  RUN_KINDS,
+  RUN_RESULTS,
+  type FloorMap,
+  type LogItem,
+  type LogPage,
+  type RobotStatus,
+  type RunCoverage,
+  type Schedule,
+} from '@/lib/robot/model';
+import { scheduleEntrySchema } from '@/lib/storage/model-schemas';
+import { tolerantArray } from '@/lib/util/tolerant-array';
+import { orNull, wireId, wireInstant, wirePercent, wireText } from '../wire-values';
+
+/** A factory reset lets the robot reuse its ids, so the app's ids carry the log's epoch. */
+export function scopedId(epoch: string, id: string | number): string {
+  return `${encodeURIComponent(epoch)}/${id}`;
+}
+
+function maybeScoped(epoch: string, id: string | null): string | null {
+  return id === null ? null : scopedId(epoch, id);
+}
+
+const FAILURE_OF_STATUS: Record<number, FailureKind> = {
+  401: 'unauthorized',
+  403: 'not_pairing',
+  404: 'not_found',
+  409: 'busy',
+  412: 'schedule_changed',
+  422: 'refused',
+};
+
+const refusal = z.object({ code: wireText, message: wireText });
+
+/** The body of an answer that succeeded. */
+export function bodyOf({ status, text }: WireAnswer): string {
+  if (status >= 200 && status < 300) return text;
+  const reason = tryParseJson(refusal, text);
+  throw new RobotError(FAILURE_OF_STATUS[status] ?? 'bad_answer', {
+    code: reason?.code,
+    text: reason?.message,
+  });
+}
+
+const amount = z.number().check(z.gte(0));
+const runKind = z.catch(z.enum(RUN_KINDS), 'full');
+const code = z.pipe(
+  z.optional(z.nullable(z.union([z.pipe(z.number(), z.transform(String)), wireText]))),
+  z.transform((text) => text || null),
+);
+
+const status = z.object({
+  state: z.pipe(
+    z.string(),
+    z.transform((name) => ROBOT_STATES.find((state) => state === name) ?? 'other'),
+  ),
+  batteryPercent: wirePercent,
+  charging: z.boolean(),
+  run: z.nullish(
+    z.object({ id: wireId, kind: runKind, progressPercent: orNull(wirePercent), elapsedSec: orNull(amount) }),
+  ),
+  errorCode: code,
+  message: wireText,
+  messageAt: wireInstant,
+  now: wireInstant,
+  position: orNull(z.object({ x: z.number(), y: z.number(), heading: z.number() })),
+  name: orNull(z.string().check(z.maxLength(4096))),
+  mapId: orNull(wireId),
+  latestRunId: orNull(wireId),
+  logEpoch: wireId,
+  logSeq: z.int(),
+  scheduleRevision: z.int(),
+});
+
+export function readStatus(text: string): RobotStatus {
+  const { now, logEpoch: epoch, logSeq, scheduleRevision, run, ...rest } = parseJson(status, text);
+  return {
+    ...rest,
+    run: run ? { ...run, id: scopedId(epoch, run.id) } : null,
+    vendorCode: null,
+    robotTime: now,
+    mapId: maybeScoped(epoch, rest.mapId),
+    latestRunId: maybeScoped(epoch, rest.latestRunId),
+    log: { epoch, seq: logSeq },
+    scheduleVersion: scopedId(epoch, scheduleRevision),
+  };
+}
+
+const loggedRun = z.object({
+  id: wireId,
+  kind: runKind,
+  startedAt: wireInstant,
+  endedAt: wireInstant,
+  durationSec: orNull(amount),
+  areaM2: orNull(amount),
+  result: z.catch(z.enum(RUN_RESULTS), 'unknown'),
+  errorCode: code,
+  obstacleCount: orNull(amount),
+  spotX: orNull(z.number()),
+  spotY: orNull(z.number()),
+});
+
+const loggedEvent = z.object({
+  id: wireId,
+  type: z.catch(z.enum(EVENT_TYPES), 'message'),
+  code,
+  text: wireText,
+  at: wireInstant,
+  runId: orNull(wireId),
+  mapId: orNull(wireId),
+  x: orNull(z.number()),
+  y: orNull(z.number()),
+});
+
+const logPage = z.object({
+  epoch: wireId,
+  items: tolerantArray(
+    z.object({ seq: z.int(), run: z.optional(z.unknown()), event: z.optional(z.unknown()) }),
+  ),
+  more: z.boolean(),
+});
+
+export function readLogPage(text: string, afterSeq: number): LogPage {
+  const { epoch, items: rawItems, more } = parseJson(logPage, text);
+  const items: LogItem[] = [];
+  let lastSeq = afterSeq;
+  for (const { seq, run: rawRun, event: rawEvent } of rawItems) {
+    lastSeq = Math.max(lastSeq, seq);
+    const run = rawRun ? loggedRun.safeParse(rawRun).data : undefined;
+    const event = rawEvent ? loggedEvent.safeParse(rawEvent).data : undefined;
+    if (run) {
+      const { spotX: x, spotY: y, ...rest } = run;
+      const spot = x === null || y === null ? null : { x, y };
+      items.push({ seq, run: { ...rest, id: scopedId(epoch, run.id), spot } });
+    } else if (event) {
+      const { mapId, x, y, ...rest } = event;
+      const place =
+        mapId === null || x === null || y === null ? null : { mapId: scopedId(epoch, mapId), x, y };
+      const ids = { id: scopedId(epoch, event.id), runId: maybeScoped(epoch, event.runId) };
+      items.push({ seq, event: { ...rest, ...ids, vendorCode: null, place } });
+    }
+  }
+  return { epoch, items, lastSeq, more };
+}
+
+// The decoder turns stray characters into zeros, which would draw as free floor.
+const base64 = z
+  .string()
+  .check(z.refine((text) => text.length % 4 === 0 && !/[^A-Za-z0-9+/=]|=[^=]/.test(text)));
+
+const map = z.object({
+  resolutionCm: z.number().check(z.positive()),
+  width: z.number(),
+  height: z.number(),
+  originX: z.number(),
+  originY: z.number(),
+  occupancy: base64,
+  dockX: orNull(z.number()),
+  dockY: orNull(z.number()),
+});
+
+export function readMap(text: string, id: string): FloorMap {
+  const { occupancy, dockX: x, dockY: y, ...frame } = parseJson(map, text);
+  assertMapSize(frame.width, frame.height);
+  const cells = toByteArray(occupancy);
+  if (cells.length !== frame.width * frame.height) throw new RobotError('bad_answer');
+  return { ...frame, id, cells, dock: x === null || y === null ? null : { x, y } };
+}
+
+const coverage = z.object({
+  mapId: wireId,
+  coverage: base64,
+  obstacles: tolerantArray(
+    z.object({
+      id: wireId,
+      x: z.number(),
+      y: z.number(),
+      type: z.catch(z.enum(OBSTACLE_TYPES), 'other'),
+      note: wireText,
+      at: wireInstant,
+    }),
+  ),
+});
+
+export function readCoverage(text: string, epoch: string): RunCoverage {
+  const { mapId, coverage: bits, obstacles } = parseJson(coverage, text);
+  return { mapId: scopedId(epoch, mapId), bits: toByteArray(bits), obstacles };
+}
+
+// No tolerance for a bad entry here: the whole list is written back, which would delete it.
+const schedule = z.object({
+  revision: z.int(),
+  timeZone: orNull(wireId),
+  entries: z.array(scheduleEntrySchema),
+});
+
+export function readSchedule(text: string, epoch: string): Schedule {
+  const { revision, timeZone, entries } = parseJson(schedule, text);
+  return {
+    version: scopedId(epoch, revision),
+    timeZone,
+    entries: entries.map((entry) => ({ ...entry, weekdays: [...new Set(entry.weekdays)].sort() })),
+  };
+}

@@ -1,0 +1,58 @@
+import * as z from 'zod/mini';
+import { parseJson } from '@/lib/net/http';
+import { RobotError } from '@/lib/robot/errors';
+import { tolerantArray } from '@/lib/util/tolerant-array';
+import type { Driver } from '../driver';
+import { orNull, wireId, wireText } from '../wire-values';
+import { bodyOf } from './answers';
+import { API, createReferenceClient } from './client';
+
+const identity = z.object({
+  protocol: z.literal(1),
+  serial: wireId,
+  model: wireText,
+  firmwareVersion: wireText,
+  stream: z.catch(z.boolean(), false),
+});
+const networks = tolerantArray(
+  z.object({ ssid: z.string().check(z.maxLength(64)), signalDbm: orNull(z.number()), secured: z.boolean() }),
+);
+const wifi = z.object({ state: z.string(), address: orNull(z.string()) });
+// The token goes into a header, which holds visible ASCII only.
+const pairing = z.object({ token: z.string().check(z.regex(/^[\x21-\x7e]{1,2000}$/)) });
+
+export const referenceDriver: Driver = {
+  family: 'reference',
+  service: { name: 'robotvac', serialOf: (_instanceName, txt) => txt.serial ?? null },
+  ports: [80],
+  proof: 'button',
+
+  wifiSetup: {
+    addresses: ['192.168.4.1:80'],
+    reportsWrongPassword: true,
+    listNetworks: async (http) =>
+      parseJson(networks, bodyOf(await http.request('GET', `${API}/wifi/networks`))),
+    async join(http, ssid, password) {
+      bodyOf(await http.request('PUT', `${API}/wifi`, { json: { ssid, password } }));
+    },
+    async readJoinState(http) {
+      const { state, address } = parseJson(wifi, bodyOf(await http.request('GET', `${API}/wifi`)));
+      if (state === 'joined') return { state, address };
+      return { state: state === 'wrong_password' || state === 'network_not_found' ? state : 'joining' };
+    },
+  },
+
+  async identify(http) {
+    const answer = await http.request('GET', `${API}/identity`);
+    if (answer.status !== 200) throw new RobotError(answer.status === 409 ? 'busy' : 'bad_answer');
+    const { serial, model, firmwareVersion, stream } = parseJson(identity, answer.text);
+    return { serial, model, firmwareVersion, hasStream: stream };
+  },
+
+  async pair(http, { id, timeZone }) {
+    const answer = await http.request('POST', `${API}/pairings`, { json: { id, timeZone } });
+    return parseJson(pairing, bodyOf(answer)).token;
+  },
+
+  connect: async (context) => createReferenceClient(context),
+};

@@ -1,0 +1,47 @@
+import { RobotError } from '@/lib/robot/errors';
+import { MAX_ANSWER_BYTES, type Transport, type WireAnswer, type WireRequest } from './transport';
+
+export const fetchTransport: Transport = (request) =>
+  fetchAnswer(`http://${request.address}${request.path}`, request);
+
+export async function fetchAnswer(url: string, request: WireRequest): Promise<WireAnswer> {
+  const { method, headers, body, signal, onText } = request;
+  try {
+    const response = await fetch(url, {
+      method,
+      // The phone's fetch ignores the `cache` option, but its HTTP stacks obey the header.
+      headers: { ...headers, 'cache-control': 'no-cache, no-store' },
+      body,
+      signal,
+      cache: 'no-store',
+      credentials: 'omit',
+      redirect: 'error',
+    });
+    const answerHeaders: Record<string, string> = {};
+    response.headers.forEach((value, name) => (answerHeaders[name.toLowerCase()] = value));
+    const text = await readText(response, response.status === 200 ? onText : undefined);
+    return { status: response.status, headers: answerHeaders, text };
+  } catch (error) {
+    throw error instanceof RobotError ? error : new RobotError('no_answer');
+  }
+}
+
+async function readText(response: Response, onText: WireRequest['onText']): Promise<string> {
+  const reader = response.body?.getReader();
+  if (!reader) return '';
+  const decoder = new TextDecoder();
+  let text = '';
+  let byteCount = 0;
+  try {
+    for (let part = await reader.read(); !part.done; part = await reader.read()) {
+      const chunk = decoder.decode(part.value, { stream: true });
+      if (onText) onText(chunk);
+      else if ((byteCount += part.value.length) > MAX_ANSWER_BYTES) throw new RobotError('too_large');
+      else text += chunk;
+    }
+  } catch (error) {
+    reader.cancel().catch(() => {});
+    throw error;
+  }
+  return text + decoder.decode();
+}

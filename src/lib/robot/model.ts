@@ -1,0 +1,188 @@
+/** The data model that every driver speaks. Instants are epoch milliseconds, lengths centimetres. */
+
+export const ROBOT_FAMILIES = ['reference', 'valetudo', 'robart'] as const;
+export type RobotFamily = (typeof ROBOT_FAMILIES)[number];
+
+export const ROBOT_STATES = [
+  'idle',
+  'cleaning',
+  'spot_cleaning',
+  'returning',
+  'charging',
+  'paused',
+  'error',
+  // Any state that the app has no word for; `message` then holds the robot's own.
+  'other',
+] as const;
+export type RobotState = (typeof ROBOT_STATES)[number];
+
+export const RUN_KINDS = ['full', 'spot', 'scheduled'] as const;
+export type RunKind = (typeof RUN_KINDS)[number];
+
+/** `unknown` is a run that ended where nothing recorded how. */
+export const RUN_RESULTS = ['running', 'completed', 'stopped', 'error', 'unknown'] as const;
+export type RunResult = (typeof RUN_RESULTS)[number];
+
+export const OBSTACLE_TYPES = ['obstacle', 'stuck', 'cliff', 'bumper', 'other'] as const;
+export type ObstacleType = (typeof OBSTACLE_TYPES)[number];
+
+export const EVENT_TYPES = [
+  'started',
+  'finished',
+  'error',
+  'stuck',
+  'low_battery',
+  'docked',
+  'message',
+  'cleared',
+] as const;
+export type EventType = (typeof EVENT_TYPES)[number];
+
+/** x to the right, y down. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Pose extends Point {
+  /** Degrees clockwise; 0 points up. */
+  heading: number;
+}
+
+export interface Place extends Point {
+  mapId: string;
+}
+
+export interface OpenRun {
+  id: string;
+  kind: RunKind;
+  progressPercent: number | null;
+  elapsedSec: number | null;
+}
+
+export interface LogPosition {
+  epoch: string;
+  seq: number;
+}
+
+export interface RobotStatus {
+  state: RobotState;
+  batteryPercent: number;
+  charging: boolean;
+  /** Set while a run is unfinished, so `charging` with a run is a mid-run recharge. */
+  run: OpenRun | null;
+  /** The most severe fault: a kind from the catalogue, or any other code. */
+  errorCode: string | null;
+  /** The robot's own code for that fault, where the driver translated it to a kind. */
+  vendorCode: string | null;
+  /** The robot's own words; empty where it has none. */
+  message: string;
+  messageAt: number | null;
+  /** The robot's clock, where it can be set. */
+  robotTime: number | null;
+  position: Pose | null;
+  /** A name that an owner gave; null for none, a blank or a factory name. */
+  name: string | null;
+  mapId: string | null;
+  latestRunId: string | null;
+  /** How far the robot's log reaches. Every fault in this status is in the log by then. */
+  log: LogPosition;
+  /** Changes when the schedule does; null where the status cannot tell. */
+  scheduleVersion: string | null;
+}
+
+export type CommandType = 'start' | 'pause' | 'resume' | 'stop' | 'dock' | 'spot';
+
+export type Command =
+  { id: string; type: Exclude<CommandType, 'spot'> } | { id: string; type: 'spot'; place: Place };
+
+export interface CleaningRun {
+  /** Unique for this robot for good, across restarts and factory resets. */
+  id: string;
+  kind: RunKind;
+  startedAt: number | null;
+  endedAt: number | null;
+  durationSec: number | null;
+  areaM2: number | null;
+  result: RunResult;
+  errorCode: string | null;
+  obstacleCount: number | null;
+  spot: Point | null;
+}
+
+export interface RobotEvent {
+  /** Unique for this robot for good. */
+  id: string;
+  type: EventType;
+  /** A fault code, or for a `message` an activity code. */
+  code: string | null;
+  vendorCode: string | null;
+  text: string;
+  /** Null where nobody saw when it happened. */
+  at: number | null;
+  runId: string | null;
+  place: Place | null;
+}
+
+export type LogItem = { seq: number; run: CleaningRun } | { seq: number; event: RobotEvent };
+
+export interface LogPage {
+  epoch: string;
+  items: LogItem[];
+  /** The highest sequence number on the page, unreadable items included. */
+  lastSeq: number;
+  more: boolean;
+}
+
+/** Where a grid lies. The origin is the top left corner of cell (0, 0). */
+export interface GridFrame {
+  resolutionCm: number;
+  width: number;
+  height: number;
+  originX: number;
+  originY: number;
+}
+
+export interface FloorMap extends GridFrame {
+  /** One id always means the same map. */
+  id: string;
+  /** One byte a cell, row by row: see `Cell`. */
+  cells: Uint8Array;
+  dock: Point | null;
+}
+
+export interface Obstacle extends Point {
+  id: string;
+  type: ObstacleType;
+  note: string;
+  at: number | null;
+}
+
+export interface RunCoverage {
+  mapId: string;
+  /** One bit a cell of that map, lowest bit first. */
+  bits: Uint8Array;
+  obstacles: Obstacle[];
+}
+
+export interface ScheduleEntry {
+  id: string;
+  /** Ascending; 1 is Monday and 7 is Sunday. */
+  weekdays: number[];
+  /** "HH:MM" on the robot's wall clock. */
+  startTime: string;
+  enabled: boolean;
+}
+
+export interface Schedule {
+  version: string;
+  /** Null where the robot holds no zone and times follow the phone's. */
+  timeZone: string | null;
+  entries: ScheduleEntry[];
+}
+
+export interface WifiNetwork {
+  ssid: string;
+  signalDbm: number | null;
+  secured: boolean;
+}

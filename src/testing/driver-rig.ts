@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import type { Notebook } from '@/lib/drivers/driver';
+import { driverOf } from '@/lib/drivers/registry';
+import { createHttp, type Http } from '@/lib/net/http';
+import type { Transport } from '@/lib/net/transport';
+import type { RobotClient } from '@/lib/robot/client';
+import type { RobotFamily } from '@/lib/robot/model';
+import { StandInDevice } from '@/lib/stand-in/device';
+import { createMemoryTransport } from '@/lib/stand-in/memory-transport';
+import { newStandInState } from '@/lib/stand-in/state';
+import { createNotebook } from '@/lib/storage/notebook';
+import type { Clock } from '@/lib/util/clock';
+
+export function newDevice(
+  family: RobotFamily,
+  clock: Clock,
+  serial = 'SIM-1',
+  address = '10.0.0.20:80',
+): StandInDevice {
+  return new StandInDevice({ family, clock, address, state: newStandInState(serial), newId: randomUUID });
+}
+
+export function transportTo(device: StandInDevice): Transport {
+  return createMemoryTransport((address) => (address === device.address ? device : undefined));
+}
+
+interface RigSetup {
+  family: RobotFamily;
+  clock: Clock;
+  transport: Transport;
+  address: string;
+  timeZone?: string;
+  username?: string;
+  password?: string;
+}
+
+export interface DriverRig {
+  http: Http;
+  token: string;
+  /** A new client that has read its first status. `restart` reloads the notebook as a new launch would. */
+  connect(options?: { restart: boolean }): Promise<RobotClient>;
+}
+
+/** One phone's side of one driver, paired, with none of the app above it. */
+export async function pairDriver(setup: RigSetup): Promise<DriverRig> {
+  const { family, clock, timeZone = 'Europe/Berlin', username = '', password = '' } = setup;
+  const driver = driverOf(family);
+  const http = createHttp(setup);
+  const token = await driver.pair(http, { id: randomUUID(), timeZone, username, password });
+  let stored = '{}';
+  const openNotebook = (): Notebook => {
+    let pages: Record<string, unknown> = JSON.parse(stored);
+    return createNotebook(
+      () => pages,
+      async (next) => void (stored = JSON.stringify((pages = next))),
+    );
+  };
+  let notebook = openNotebook();
+  return {
+    http,
+    token,
+    async connect(options) {
+      if (options?.restart) notebook = openNotebook();
+      const identity = await driver.identify(http, token);
+      const context = {
+        http,
+        identity,
+        token,
+        clock,
+        notebook,
+        phoneTimeZone: () => timeZone,
+        newId: randomUUID,
+      };
+      const client = await driver.connect(context);
+      await client.getStatus();
+      return client;
+    },
+  };
+}
