@@ -1,0 +1,46 @@
+import { test as base } from '@playwright/test';
+import type { RobotFamily } from '@/lib/robot/model';
+import { WEB_ROOT } from '../../tools/project/web-build';
+import { startAppServer, type AppServer } from '../../tools/server/app-server';
+import { startSimulator, type Simulator } from '../../tools/simulator/simulator';
+
+export { expect } from '@playwright/test';
+
+interface Fixtures {
+  /** Which family `simulator` plays: `test.use({ family: 'robart' })`. */
+  family: RobotFamily;
+  /** Which family `extraSimulator` plays; the same one unless set. */
+  extraFamily: RobotFamily | null;
+  /** A new robot for each test, with the serial SIM-1. */
+  simulator: Simulator;
+  /** A second robot, SIM-2, on the home network. It exists only in tests that ask for it. */
+  extraSimulator: Simulator;
+  server: AppServer;
+}
+
+// Playwright calls the second parameter `use`, which the React lint rules would take for a hook.
+export const test = base.extend<Fixtures>({
+  family: ['reference', { option: true }],
+  extraFamily: [null, { option: true }],
+
+  async simulator({ family }, provide) {
+    const simulator = await startSimulator({ family, serial: 'SIM-1' });
+    await provide(simulator);
+    await simulator.close();
+  },
+
+  async extraSimulator({ family, extraFamily, server }, provide) {
+    const simulator = await startSimulator({ family: extraFamily ?? family, serial: 'SIM-2' });
+    server.addRobot(simulator);
+    await provide(simulator);
+    await simulator.close();
+  },
+
+  async server({ simulator }, provide) {
+    const server = await startAppServer({ simulator, robots: [], port: 0, webRoot: WEB_ROOT });
+    await provide(server);
+    await server.close();
+  },
+
+  baseURL: ({ server }, provide) => provide(server.url),
+});

@@ -1,0 +1,70 @@
+import { createHash } from 'node:crypto';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { dirname, join } from 'node:path';
+import { PROJECT_ROOT, runTool } from './run';
+
+export const WEB_ROOT = join(PROJECT_ROOT, 'dist', 'web');
+
+const STAMP_NAME = 'source-hash.txt';
+const SOURCES = [
+  'src',
+  'assets',
+  'public',
+  'app.json',
+  'babel.config.js',
+  'metro.config.js',
+  'package-lock.json',
+  'tsconfig.json',
+  'tools/project/web-build.ts',
+];
+const TEST_ONLY = /\.(test|fixture)\.|^src[\\/]testing$/;
+
+/** Changes when anything that goes into the web build does, whatever the files' dates say. */
+export function sourceHash(root: string): string {
+  const hash = createHash('sha256');
+  const add = (path: string): void => {
+    const fullPath = join(root, path);
+    if (TEST_ONLY.test(path) || !existsSync(fullPath)) return;
+    if (statSync(fullPath).isFile()) hash.update(`\0${path}\0`).update(readFileSync(fullPath));
+    else for (const name of readdirSync(fullPath).sort()) add(join(path, name));
+  };
+  SOURCES.forEach(add);
+  return hash.digest('hex');
+}
+
+function isBuiltFrom(hash: string): boolean {
+  const stamp = join(WEB_ROOT, STAMP_NAME);
+  return existsSync(stamp) && readFileSync(stamp, 'utf8') === hash;
+}
+
+/** Builds the web app if it is stale, and gives its folder. Readers never see half a build. */
+export async function ensureWebBuild(): Promise<string> {
+  const hash = sourceHash(PROJECT_ROOT);
+  if (isBuiltFrom(hash)) return WEB_ROOT;
+
+  console.log('Building the web app. The first time takes a minute or two.');
+  mkdirSync(dirname(WEB_ROOT), { recursive: true });
+  const workFolder = mkdtempSync(join(dirname(WEB_ROOT), 'building-'));
+  const draft = join(workFolder, 'new');
+  try {
+    await runTool('expo', ['export', '--platform', 'web', '--output-dir', draft]);
+    writeFileSync(join(draft, STAMP_NAME), hash);
+    // Another build of the same sources may have finished meanwhile.
+    if (isBuiltFrom(hash)) return WEB_ROOT;
+    if (existsSync(WEB_ROOT)) renameSync(WEB_ROOT, join(workFolder, 'old'));
+    renameSync(draft, WEB_ROOT);
+    return WEB_ROOT;
+  } finally {
+    rmSync(workFolder, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,87 @@
+import { parseArgs } from 'node:util';
+import { ROBOT_FAMILIES, type RobotFamily } from '@/lib/robot/model';
+import { isSetupAddress } from '../server/reachable-robots';
+import { UsageError } from '../usage-error';
+
+export interface StartOptions {
+  port: number;
+  robots: string[];
+  family: RobotFamily;
+  reset: boolean;
+  help: boolean;
+}
+
+const DEFAULT_PORT = 8090;
+
+export function helpText(command: string): string {
+  return `Usage: ${command} [options]
+
+Serves the app to a browser on this computer, with a simulated robot to pair with.
+
+  --port N           The app's port (default ${DEFAULT_PORT}; 0 takes any free one).
+  --robot HOST:PORT  Lets the app reach this robot too. May be repeated.
+  --simulate FAMILY  ${ROBOT_FAMILIES.join(', ')} (default reference).
+  --reset            Starts with the simulated robot as it came out of its box.
+  -h, --help         Shows this text.
+
+The simulated robot is remembered between starts. ROBOT_SIMULATOR_DIR chooses the folder.`;
+}
+
+function readPort(typed: string): number {
+  if (/^\d+$/.test(typed.trim()) && Number(typed) <= 65535) return Number(typed);
+  throw new UsageError(`--port takes a number from 0 to 65535, not "${typed}".`);
+}
+
+function readFamily(typed: string): RobotFamily {
+  const family = ROBOT_FAMILIES.find((name) => name === typed.trim().toLowerCase());
+  if (family) return family;
+  throw new UsageError(`--simulate takes one of ${ROBOT_FAMILIES.join(', ')}, not "${typed}".`);
+}
+
+function readRobotAddress(typed: string): string {
+  if (typed.includes('@'))
+    throw new UsageError('--robot takes no user name or password. The app asks for them.');
+  const text = `http://${typed.trim().replace(/^http:\/\//i, '')}`;
+  const url = URL.canParse(text) ? new URL(text) : null;
+  if (!url || url.href !== `${url.origin}/` || url.port === '0') {
+    throw new UsageError(`--robot takes a plain HTTP address such as 192.168.1.20:80, not "${typed}".`);
+  }
+  const address = `${url.hostname}:${url.port || 80}`;
+  if (isSetupAddress(address)) {
+    throw new UsageError(
+      `${address} is a robot's setup address, which here always means the simulator. Name the robot's address on your home network.`,
+    );
+  }
+  return address;
+}
+
+const FLAGS = {
+  port: { type: 'string' },
+  robot: { type: 'string', multiple: true },
+  simulate: { type: 'string' },
+  reset: { type: 'boolean' },
+  help: { type: 'boolean', short: 'h' },
+} as const;
+
+export function readOptions(args: string[]): StartOptions {
+  let values;
+  try {
+    ({ values } = parseArgs({ args, options: FLAGS }));
+  } catch (error) {
+    throw new UsageError(`${(error as Error).message}\n--help lists the options.`);
+  }
+  const {
+    port = String(DEFAULT_PORT),
+    robot = [],
+    simulate = 'reference',
+    reset = false,
+    help = false,
+  } = values;
+  return {
+    port: readPort(port),
+    robots: robot.map(readRobotAddress),
+    family: readFamily(simulate),
+    reset,
+    help,
+  };
+}
