@@ -1,0 +1,145 @@
+import { describe, expect, it } from 'vitest';
+import { FAULT_KINDS, isFaultKind } from '@/lib/robot/faults';
+import { HOUR_MS } from '@/lib/util/clock';
+import { OLD_GENERATION_LACKS, pairedBench, type Bench } from './bench.test.helpers';
+import { faultsIn, NO_FLAGS } from './flags';
+
+const KNOWN_FLAGS = `stuck_wheel stuck_wheelswitch stuck_main_brush stuck_side_brush stuck_fan stuck_bumper
+  stuck_drop_sensor stuck_behavior lifted toplid_open dustbin_missing main_brush_missing battery_critical
+  stuck_water_pump missing_water_pump stuck_wet_pad_agitator missing_wet_pad_agitator
+  safety_supervisor_safety_stop safety_supervisor_eternal_stop missing_camera_data missing_imu_data
+  layers_not_running battery_low battery_temp_critical dustbin_full water_tank_empty`.split(/\s+/);
+
+async function blip(bench: Bench, code: string): Promise<void> {
+  bench.robot.change(({ body }) => body.raiseFault(code));
+  await bench.clock.advance(5000);
+  bench.robot.change(({ body }) => body.clearFault(code));
+}
+
+describe('faults', () => {
+  it.each(KNOWN_FLAGS)('gives the flag %s a kind', (flag) => {
+    const [fault] = faultsIn({ ...NO_FLAGS, notification: [flag] }, false);
+    expect(isFaultKind(fault.code)).toBe(true);
+    expect(fault.vendorCode).toBe(flag);
+  });
+
+  it('shows every fault of the stand-in as the same kind', async () => {
+    const bench = await pairedBench();
+    for (const kind of FAULT_KINDS) {
+      bench.robot.change(({ body }) => body.raiseFault(kind));
+      expect((await bench.status()).errorCode).toBe(kind);
+      bench.robot.change(({ body }) => body.clearFault(kind));
+    }
+  });
+
+  it('shows the most severe flag, an unknown one raw, and a fitted water tank not at all', async () => {
+    const bench = await pairedBench();
+    bench.canned.set('/get/robot_flags', { notification: ['water_tank_inserted'] });
+    expect(await bench.status()).toMatchObject({ state: 'idle', errorCode: null });
+    bench.canned.set('/get/robot_flags', { notification: ['dustbin_full'] });
+    expect(await bench.status()).toMatchObject({
+      state: 'idle',
+      errorCode: 'bin_full',
+      vendorCode: 'dustbin_full',
+    });
+    bench.canned.set('/get/robot_flags', { error: ['E4711'], notification: ['dustbin_full'] });
+    expect(await bench.status()).toMatchObject({ state: 'error', errorCode: 'E4711', vendorCode: null });
+  });
+
+  it('keeps a fault through a lost answer about the flags', async () => {
+    const bench = await pairedBench(({ robot }) => robot.change(({ body }) => body.raiseFault('stuck')));
+    bench.device.plan({ kind: 'timeout', on: { containing: 'robot_flags' } });
+    expect(await bench.status()).toMatchObject({ state: 'error', errorCode: 'stuck' });
+    await bench.watch(4);
+    expect((await bench.history()).rows).toEqual(['stuck stuck']);
+  });
+
+  it('says that a robot that is not ready needs attention, though it gives no reason', async () => {
+    const bench = await pairedBench(({ robot }) => (robot.quirks.oddState = 'not_ready'));
+    expect(await bench.status()).toMatchObject({ state: 'error', errorCode: null });
+    expect((await bench.history()).rows).toEqual(['error unknown']);
+  });
+
+  it("passes on a mode that it has no word for in the robot's own", async () => {
+    const bench = await pairedBench(({ robot }) => (robot.quirks.oddState = 'direct_control'));
+    expect(await bench.status()).toMatchObject({ state: 'other', message: 'direct control' });
+  });
+});
+
+describe.each([
+  { robot: 'a robot with flags', lacks: [] },
+  { robot: 'an old robot', lacks: OLD_GENERATION_LACKS },
+])('the event log of $robot', ({ lacks }) => {
+  const paired = () => pairedBench(({ face }) => (face.unknownPaths = lacks));
+  const episodeOf = (code: string): string[] => [`error ${code}`, `cleared ${code}`];
+
+  it('makes one row of a fault that is both polled and logged', async () => {
+    const bench = await paired();
+    bench.robot.change(({ body }) => body.raiseFault('bin_missing'));
+    expect((await bench.watch(30))[0].errorCode).toBe('bin_missing');
+    bench.robot.change(({ body }) => body.clearFault('bin_missing'));
+    await bench.watch(30);
+    await bench.connect({ restart: true });
+    expect((await bench.history()).rows).toEqual(episodeOf('bin_missing'));
+  });
+
+  it.each([0, 1, 3])('loses and doubles nothing when ids restart and %i episodes follow', async (count) => {
+    const bench = await paired();
+    await blip(bench, 'wheel_lifted');
+    await bench.connect({ restart: true });
+    bench.face.reboot();
+    for (let done = 0; done < count; done++) await blip(bench, 'bin_missing');
+    await bench.clock.advance(HOUR_MS);
+    await bench.connect({ restart: true });
+    await blip(bench, 'wheel_lifted');
+    await bench.watch(30);
+    expect((await bench.history()).rows).toEqual([
+      ...episodeOf('wheel_lifted'),
+      ...Array.from({ length: count }, () => episodeOf('bin_missing')).flat(),
+      ...episodeOf('wheel_lifted'),
+    ]);
+  });
+
+  it('shows an event that it does not know by its type, once', async () => {
+    const bench = await paired();
+    bench.canned.set('/get/event_log', {
+      robot_events: [{ id: 1, type: 'status_new', type_id: 2999 }, 'junk'],
+    });
+    await bench.watch(30);
+    expect((await bench.history()).events).toMatchObject([{ type: 'message', text: 'status_new', at: null }]);
+  });
+});
+
+describe('the name', () => {
+  it('is none while the robot holds its code name', async () => {
+    expect((await (await pairedBench()).status()).name).toBeNull();
+  });
+
+  it.each(['A&B #1', '1+1=2? 100%', 'Робот 🧹', 'Madeleine120'])('arrives whole as %s', async (name) => {
+    const bench = await pairedBench();
+    expect(await bench.finish(bench.client.setName(name))).toBe(name);
+    expect(bench.robot.state.name).toBe(name);
+    expect((await bench.status()).name).toBe(name);
+  });
+
+  it('is given back as the robot cut it', async () => {
+    const bench = await pairedBench(({ robot }) => (robot.quirks.nameLimit = 4));
+    expect(await bench.finish(bench.client.setName('Kitchen'))).toBe('Kitc');
+  });
+
+  it('is refused where the robot turns it down, or accepts it and keeps the old one', async () => {
+    const bench = await pairedBench(({ robot }) => (robot.quirks.nameLimit = 0));
+    await expect(bench.finish(bench.client.setName('Dusty'))).rejects.toMatchObject({ kind: 'refused' });
+    bench.canned.set('/set/robot_name', { cmd_id: 9 });
+    await expect(bench.finish(bench.client.setName('Dusty'))).rejects.toMatchObject({ kind: 'refused' });
+  });
+
+  it("follows another phone's rename within 30 s, and outlasts a lost answer", async () => {
+    const bench = await pairedBench();
+    bench.robot.rename('Dusty');
+    expect((await bench.watch(30)).at(-1)?.name).toBe('Dusty');
+    bench.device.plan({ kind: 'timeout', on: { containing: 'robot_name' }, times: 2 });
+    await bench.connect({ restart: true });
+    expect((await bench.status()).name).toBe('Dusty');
+  });
+});

@@ -1,0 +1,130 @@
+import type { RobotState } from '@/lib/robot/model';
+import { HOUR_MS, SECOND_MS } from '@/lib/util/clock';
+import { isSuspended, RunBook, setsGoing } from './run-book';
+import { elapsedSecOf, type JournalEntry, type Mark, type RunMemory, type TrackedRun } from './run-memory';
+
+/** Owners saw `cleaning` for up to 20 s after a halt. The rest allows for stamps in whole seconds. */
+const LINGER_MS = 22 * SECOND_MS;
+const ORDER_LIFE_MS = 30 * SECOND_MS;
+/** A run that starts on the dock is `cleaning` and charging at first, as a recharging one is. */
+const UNDOCKING_SEC = 30;
+const LONGEST_UNWATCHED_STINT_MS = 4 * HOUR_MS;
+
+export type Motion = 'cleaning' | 'returning' | 'still' | 'other';
+
+/** One poll's worth of facts. */
+export interface Look {
+  now: number;
+  /** Whether a change seen now can be said to have happened now. */
+  isWatching: boolean;
+  motion: Motion;
+  isDocked: boolean;
+  haltingFault: string | null;
+  /** Null where the robot's records were not read this time. */
+  marks: Mark[] | null;
+}
+
+export interface Tracking {
+  memory: RunMemory;
+  entries: JournalEntry[];
+  state: RobotState;
+  run: TrackedRun | null;
+}
+
+/** Works out the run and the state from what the robot says, what it recorded and what the user meant. */
+export function trackRuns(before: RunMemory, look: Look, newId: () => string): Tracking {
+  const book = new RunBook(structuredClone(before), look.now, newId);
+  const { memory } = book;
+  for (const mark of look.marks ?? []) applyMark(book, mark);
+  applyHaltOrder(book, look);
+
+  const { order, haltedAt } = memory;
+  const lingers = haltedAt !== null && look.now - haltedAt <= LINGER_MS;
+  if (!lingers || look.motion !== 'cleaning' || (setsGoing(order) && order?.isConfirmed)) {
+    memory.haltedAt = null;
+  }
+  const seen: Look = memory.haltedAt === null ? look : { ...look, motion: 'still' };
+
+  if (seen.motion === 'cleaning') followCleaning(book, seen);
+  else if (memory.open) followRest(book, memory.open, seen);
+  if (memory.open && !look.isDocked) memory.open.hasLeftDock = true;
+  if (memory.order && look.now - memory.order.at > ORDER_LIFE_MS) memory.order = null;
+
+  const state = stateOf(memory.open, seen);
+  // The records run a moment ahead of the mode at a start, and may lag at the end.
+  const isBetweenSources = seen.motion === 'still' && (state === 'idle' || state === 'charging');
+  return { memory, entries: book.entries, state, run: isBetweenSources ? null : memory.open };
+}
+
+function applyMark(book: RunBook, mark: Mark): void {
+  const { memory } = book;
+  const { open, polledSpan } = memory;
+  if (mark.type === 'began') {
+    const { at } = mark;
+    if (open?.stint.awaitsRecord && open.stint.result === null) {
+      const startedAt = at ?? open.stint.startedAt;
+      open.stint = { ...open.stint, startedAt, isRecorded: true, awaitsRecord: false };
+      if (open.earlierMs.length === 0) open.startedAt = startedAt;
+    } else if (at !== null && polledSpan && at >= polledSpan.from && at < polledSpan.to) {
+      return;
+    } else {
+      book.beginStint(mark.kind, at, true);
+    }
+    if (memory.latest) memory.latest.robotMapId = mark.robotMapId;
+  } else if (mark.type === 'went_home') {
+    if (open?.stint.result) book.closeRun();
+  } else if (open?.stint.isRecorded) {
+    const { result, errorCode, areaM2 } = mark;
+    book.endStint(result, mark.at);
+    open.stint = { ...open.stint, result, errorCode, areaM2 };
+  }
+}
+
+function applyHaltOrder(book: RunBook, { motion, isWatching, now }: Look): void {
+  const { order } = book.memory;
+  if (!order || setsGoing(order) || (motion === 'cleaning' && !order.isConfirmed)) return;
+  book.endStint('stopped', isWatching ? now : null);
+}
+
+function followCleaning(book: RunBook, { marks, isWatching, now }: Look): void {
+  const { memory } = book;
+  const stint = memory.open?.stint;
+  const isTooOld = now - (stint?.startedAt ?? now) > LONGEST_UNWATCHED_STINT_MS;
+  if (!isWatching && !stint?.isRecorded && isTooOld) book.endStint('unknown', null);
+  // Unread records may hold runs from before this one, which have to be logged first.
+  if (memory.open?.stint.result !== null && (marks !== null || memory.order || memory.open)) {
+    book.beginStint('full', isWatching ? now : null, false);
+  }
+  if (memory.open) Object.assign(memory.open, { isPaused: false, faultCode: null, stillSince: null });
+  if (setsGoing(memory.order) && memory.order?.isConfirmed) memory.order = null;
+}
+
+function followRest(book: RunBook, open: TrackedRun, look: Look): void {
+  const { now, motion, isDocked } = look;
+  const { order } = book.memory;
+  const seenAt = look.isWatching ? now : null;
+  const fault = motion === 'still' && !isDocked ? look.haltingFault : null;
+  if (open.stint.result === null) {
+    const recordsWillTell = open.stint.isRecorded || look.marks === null;
+    // On its way to recharge, or finding its feet: the task goes on.
+    if (motion === 'other' || (motion === 'returning' && recordsWillTell)) return;
+    if (!fault && recordsWillTell && now - (open.stillSince ??= now) <= LINGER_MS) return;
+    book.endStint(fault ? 'error' : 'unknown', fault || !recordsWillTell ? seenAt : null);
+  }
+  if (fault && !open.isPaused && open.stint.result !== 'completed') open.faultCode ??= fault;
+  const isHome = motion === 'returning' || (isDocked && (open.hasLeftDock || !open.isPaused));
+  if (order?.type === 'stop' || isHome || !isSuspended(open)) book.closeRun(fault);
+  if (order && !setsGoing(order) && (order.type !== 'dock' || isHome)) book.memory.order = null;
+}
+
+function stateOf(open: TrackedRun | null, { motion, isDocked, haltingFault, now }: Look): RobotState {
+  if (motion === 'returning' || motion === 'other') return motion;
+  if (motion === 'cleaning') {
+    const isUnderWay = open && (open.hasLeftDock || (elapsedSecOf(open, now) ?? Infinity) > UNDOCKING_SEC);
+    if (isDocked && isUnderWay) return 'charging';
+    return open?.kind === 'spot' ? 'spot_cleaning' : 'cleaning';
+  }
+  if (haltingFault && !isDocked) return 'error';
+  if (open && isSuspended(open)) return 'paused';
+  return isDocked ? 'charging' : 'idle';
+}

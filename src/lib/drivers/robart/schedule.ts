@@ -1,0 +1,59 @@
+import { dequal } from 'dequal';
+import { RobotError } from '@/lib/robot/errors';
+import type { Schedule, ScheduleEntry } from '@/lib/robot/model';
+import { sleep } from '@/lib/util/clock';
+import { toClockText } from '@/lib/util/wall-time';
+import { scheduleAnswer } from './answers';
+import { fingerprint } from './fingerprint';
+import { BACKGROUND } from './request-queue';
+import type { Session } from './session';
+import { pathWith } from './wire';
+
+const READ_BACK_TRIES = 4;
+const READ_BACK_GAP_MS = 500;
+
+export async function readSchedule({ wire, features }: Session): Promise<Schedule> {
+  const listed = features.schedule
+    ? (await wire.read(scheduleAnswer, '/get/schedule', BACKGROUND)).schedule
+    : [];
+  const entries = listed.map(({ task_id, enabled, time }) => ({
+    id: String(task_id),
+    // Some robots count Sunday as 0.
+    weekdays: [...new Set(time.days_of_week.map((day) => day || 7))].sort((a, b) => a - b),
+    startTime: toClockText(time.hour, time.min),
+    enabled,
+  }));
+  // The robot keeps no revision, so the content stands for one.
+  return { version: fingerprint(entries), timeZone: null, entries };
+}
+
+/** Turns entries on and off. How to add, change or delete one is not publicly known. */
+export async function switchEntries(
+  session: Session,
+  baseVersion: string,
+  wanted: ScheduleEntry[],
+): Promise<Schedule> {
+  const before = await readSchedule(session);
+  if (before.version !== baseVersion) throw new RobotError('schedule_changed');
+  const isKept = (entry: ScheduleEntry): boolean =>
+    wanted.some((other) => dequal({ ...other, enabled: entry.enabled }, entry));
+  if (wanted.length !== before.entries.length || !before.entries.every(isKept)) {
+    throw new RobotError('refused', { text: 'This robot only lets an entry be switched on or off.' });
+  }
+
+  const unmet = ({ entries }: Schedule): ScheduleEntry[] =>
+    wanted.filter(
+      (entry) => !entries.some(({ id, enabled }) => id === entry.id && enabled === entry.enabled),
+    );
+  for (const { id, enabled } of unmet(before)) {
+    const path = pathWith('/set/modify_scheduled_task', { task_id: id, enabled: Number(enabled) });
+    await session.wire.call(path, BACKGROUND);
+  }
+  for (let tries = 1; ; tries++) {
+    const after = await readSchedule(session);
+    if (unmet(after).length === 0) return after;
+    if (tries === READ_BACK_TRIES)
+      throw new RobotError('refused', { text: 'The robot did not keep the change.' });
+    await sleep(session.context.clock, READ_BACK_GAP_MS);
+  }
+}

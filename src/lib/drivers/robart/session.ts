@@ -1,0 +1,12 @@
+import type { ClientContext, Note } from '../driver';
+import type { Features } from './features';
+import type { RunMemory } from './run-memory';
+import type { Wire } from './wire';
+
+/** What the parts of one client share. */
+export interface Session {
+  context: ClientContext;
+  wire: Wire;
+  features: Features;
+  runs: Note<RunMemory>;
+}
