@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { RELAY_FAILURE_HEADER, relayPath, ROBOT_LIST_PATH } from '@/lib/net/relay-protocol';
 import { expect, test } from '../support/fixtures';
 
