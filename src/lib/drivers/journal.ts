@@ -24,8 +24,8 @@ export interface Observation {
   batteryPercent: number;
   /** The unfinished run. */
   runId: string | null;
-  /** Every fault that holds now. */
-  faults: Omit<Fault, 'severity'>[];
+  /** Every fault that holds now, with its `at` where the robot says when it began. */
+  faults: (Omit<Fault, 'severity'> & { at?: number | null })[];
   place: Place | null;
 }
 
@@ -92,7 +92,7 @@ export class Journal {
     }
     for (const fault of faults) {
       if (last?.faults.includes(fault.code)) continue;
-      this.addEvent({ ...fault, type: faultEventType(fault.code), at, runId, place });
+      this.addEvent({ ...fault, type: faultEventType(fault.code), at: fault.at ?? at, runId, place });
     }
     const activity = last && at !== null ? activityBetween(last, next, runId !== null) : null;
     if (activity) this.addEvent({ ...activity, at, runId });

@@ -10,7 +10,7 @@ export async function fetchAnswer(url: string, request: WireRequest): Promise<Wi
     const response = await fetch(url, {
       method,
       // The phone's fetch ignores the `cache` option, but its HTTP stacks obey the header.
-      headers: { ...headers, 'cache-control': 'no-cache, no-store' },
+      headers: { 'cache-control': 'no-cache, no-store', ...headers },
       body,
       signal,
       cache: 'no-store',
