@@ -1,0 +1,85 @@
+import { fromByteArray } from 'base64-js';
+import * as z from 'zod/mini';
+import { parseJson, tryParseJson, type Http } from '@/lib/net/http';
+import type { HttpMethod, WireAnswer } from '@/lib/net/transport';
+import { RobotError } from '@/lib/robot/errors';
+import { toRobotText } from '@/lib/robot/plain-text';
+import { OPEN_ACCESS } from '../driver';
+
+export const API = '/api/v2';
+export const CAPABILITIES = '/robot/capabilities';
+
+/** Paths are relative to `API`. */
+export interface Api {
+  headers: Record<string, string>;
+  /** Gives the body. One that has not changed since the last read does not travel again. */
+  readText(path: string): Promise<string>;
+  read<Value>(path: string, schema: z.ZodMiniType<Value>): Promise<Value>;
+  write(method: Exclude<HttpMethod, 'GET'>, path: string, json?: unknown): Promise<void>;
+}
+
+const explanation = z.union([z.string(), z.object({ message: z.string() })]);
+
+export function loginToken(username: string, password: string): string {
+  return fromByteArray(new TextEncoder().encode(`${username}:${password}`));
+}
+
+export function authHeaders(token: string): Record<string, string> {
+  return token === OPEN_ACCESS ? {} : { authorization: `Basic ${token}` };
+}
+
+/** A reason comes as plain text, a JSON string or a JSON object, depending on the route. */
+function reasonIn(body: string): string {
+  const reason = tryParseJson(explanation, body) ?? (body.trimStart().startsWith('<') ? '' : body);
+  return toRobotText(typeof reason === 'string' ? reason : reason.message).replace(/^Error: /, '');
+}
+
+export function bodyOf({ status, text }: WireAnswer): string {
+  switch (status) {
+    case 200:
+      return text;
+    case 401:
+      throw new RobotError('unauthorized');
+    case 404:
+      throw new RobotError('not_found');
+    case 409:
+    case 429:
+      throw new RobotError('busy');
+    case 400:
+    case 418:
+    case 500: {
+      const reason = reasonIn(text);
+      // The firmware may have acted on a request that the server gave up waiting for.
+      if (status === 500 && /timed? ?out/i.test(reason)) throw new RobotError('no_answer');
+      throw new RobotError('refused', { text: reason });
+    }
+    default:
+      throw new RobotError('bad_answer');
+  }
+}
+
+export function createApi(http: Http, token: string): Api {
+  const headers = authHeaders(token);
+  const lastBodies = new Map<string, { etag: string; text: string }>();
+
+  async function readText(path: string): Promise<string> {
+    const last = lastBodies.get(path);
+    // The server never answers 304 to a request that says `no-cache`.
+    const condition = last && { 'if-none-match': last.etag, 'cache-control': 'no-store' };
+    const answer = await http.request('GET', API + path, { headers: { ...headers, ...condition } });
+    if (last && answer.status === 304) return last.text;
+    const text = bodyOf(answer);
+    if (answer.headers.etag) lastBodies.set(path, { etag: answer.headers.etag, text });
+    return text;
+  }
+
+  return {
+    headers,
+    readText,
+    read: async (path, schema) => parseJson(schema, await readText(path)),
+    async write(method, path, json) {
+      const text = bodyOf(await http.request(method, API + path, { headers, json }));
+      if (text.trim() !== 'OK') throw new RobotError('bad_answer');
+    },
+  };
+}

@@ -1,0 +1,155 @@
+import { dequal } from 'dequal';
+import * as z from 'zod/mini';
+import { faultEventType } from '@/lib/robot/faults';
+import { MINUTE_MS, SECOND_MS } from '@/lib/util/clock';
+import { tolerantArray } from '@/lib/util/tolerant-array';
+import type { ClientContext, Note } from '../driver';
+import type { Journal } from '../journal';
+import { wireId, wireInstant, wireText } from '../wire-values';
+import { faultFrom, type RobotFault } from './fault-kinds';
+
+const MAX_EVENTS = 50;
+/** An error event this new may be ahead of the status that shows the same error. */
+const STATUS_LAG_MS = 3 * SECOND_MS;
+const EVENT_LAG_MS = 2 * MINUTE_MS;
+const UNWORDED_ERROR = 'Unknown Error';
+
+/** Newest first. */
+export const eventsSchema = tolerantArray(
+  z.object({
+    __class: wireId,
+    id: wireId,
+    timestamp: wireInstant,
+    processed: z.catch(z.boolean(), false),
+    message: wireText,
+    description: wireText,
+    newVersion: wireText,
+    type: wireText,
+    subType: wireText,
+  }),
+);
+export type WireEvent = z.infer<typeof eventsSchema>[number];
+
+const pageSchema = z.object({
+  seen: z.array(z.string()),
+  /** The wording of the error at the last look. */
+  error: z.nullable(z.string()),
+  /** Errors that the status showed, whose events must not make a second row. */
+  shown: z.array(z.object({ text: z.string(), at: z.number() })),
+  notices: z.array(z.object({ key: z.string(), code: z.string(), text: z.string() })),
+});
+type Page = z.infer<typeof pageSchema>;
+
+// Some ids are fixed, and raised again and again.
+const keyOf = ({ id, timestamp }: WireEvent): string => `${id}@${timestamp}`;
+const isError = ({ __class }: WireEvent): boolean => __class === 'ErrorStateValetudoEvent';
+
+function noticeIn({ __class, type, subType }: WireEvent): Omit<RobotFault, 'vendorCode'> | null {
+  if (__class === 'DustBinFullValetudoEvent') return { code: 'bin_full', text: '' };
+  if (__class !== 'ConsumableDepletedValetudoEvent') return null;
+  const part = `${['none', 'all'].includes(subType) ? '' : subType} ${type}`.trim().replaceAll('_', ' ');
+  return { code: 'part_worn', text: `Due for care or replacement: ${part}` };
+}
+
+function wordingOf({ __class, message, description, newVersion }: WireEvent): string {
+  const kind = __class.replace(/ValetudoEvent$/, '');
+  if (kind === 'MopAttachmentReminder') return 'The mop is still attached';
+  if (kind === 'PendingMapChange') return "A changed map waits for approval on the robot's own web page";
+  if (kind === 'ValetudoUpdated') return `Software updated${newVersion && ` to ${newVersion}`}`;
+  if (kind === 'ValetudoRuntimeError') return description || "The robot's software had to restart";
+  return message || wireText.parse(kind.replace(/([a-z])([A-Z])/g, '$1 $2'));
+}
+
+/** Files the robot's list of events in the journal, each once, and never beside the error that it echoes. */
+export class EventReader {
+  private readonly note: Note<Page>;
+
+  constructor(
+    private readonly context: Pick<ClientContext, 'notebook' | 'clock'>,
+    private readonly journal: Journal,
+  ) {
+    this.note = context.notebook.open('events', pageSchema, {
+      seen: [],
+      error: null,
+      shown: [],
+      notices: [],
+    });
+  }
+
+  /** Notices that nobody has dealt with. */
+  get notices(): RobotFault[] {
+    return this.note.get().notices.map(({ code, text }) => ({ code, text, vendorCode: null }));
+  }
+
+  /** Whether the last look showed no error, or another one. */
+  isNew(fault: RobotFault): boolean {
+    return (fault.text || UNWORDED_ERROR) !== this.note.get().error;
+  }
+
+  /** The robot never says that its bin was emptied, so a notice stands only until the next run. */
+  dropNotices(): void {
+    this.save({ ...this.note.get(), notices: [] });
+  }
+
+  /** Call at each look, before the journal observes it. Gives the time of `fault`, where an event tells it. */
+  review(fault: RobotFault | null, events: WireEvent[] | null): number | null {
+    const page = structuredClone(this.note.get());
+    const error = fault && (fault.text || UNWORDED_ERROR);
+    const heldCode = error === page.error ? fault?.code : undefined;
+    if (error !== null && error !== page.error)
+      page.shown.push({ text: error, at: this.context.clock.now() });
+    page.error = error;
+    page.shown = page.shown.slice(-MAX_EVENTS);
+    const since = events && this.absorb(page, events.slice(0, MAX_EVENTS), heldCode);
+    this.save(page);
+    return since;
+  }
+
+  private absorb(page: Page, events: WireEvent[], heldCode: string | undefined): number | null {
+    const now = this.context.clock.now();
+    const untold: WireEvent[] = [];
+    const postponed: WireEvent[] = [];
+    let since: number | null = null;
+    for (const event of events.filter((candidate) => !page.seen.includes(keyOf(candidate)))) {
+      const echoed = isError(event) ? page.shown.findIndex(({ text }) => text === event.message) : -1;
+      if (echoed >= 0) {
+        page.shown.splice(echoed, 1);
+        if (event.message === page.error) since ??= event.timestamp;
+      } else if (isError(event) && Math.abs(now - (event.timestamp ?? 0)) < STATUS_LAG_MS) {
+        postponed.push(event);
+      } else {
+        untold.unshift(event);
+      }
+    }
+    for (const event of untold) this.tell(page, event, heldCode);
+
+    const unhandled = events.filter(({ processed }) => !processed).map(keyOf);
+    page.notices = page.notices.filter(({ key }) => unhandled.includes(key));
+    page.shown = page.shown.filter(({ at }) => now - at < EVENT_LAG_MS);
+    page.seen = events.filter((event) => !postponed.includes(event)).map(keyOf);
+    return since;
+  }
+
+  private tell(page: Page, event: WireEvent, heldCode: string | undefined): void {
+    const at = event.timestamp;
+    const notice = noticeIn(event);
+    if (notice && !event.processed) {
+      page.notices = [
+        ...page.notices.filter(({ code }) => code !== notice.code),
+        { ...notice, key: keyOf(event) },
+      ];
+      return;
+    }
+    const fault = isError(event) ? faultFrom(event.message, null) : notice;
+    if (!fault) return this.journal.addEvent({ type: 'message', text: wordingOf(event), at });
+    const raised = { ...fault, type: faultEventType(fault.code), at };
+    const cleared = { type: 'cleared', code: fault.code } as const;
+    // A fault that held before and holds now was cleared in between, and must stay open.
+    for (const item of fault.code === heldCode ? [cleared, raised] : [raised, cleared])
+      this.journal.addEvent(item);
+  }
+
+  private save(page: Page): void {
+    if (!dequal(page, this.note.get())) void this.note.set(page);
+  }
+}

@@ -1,0 +1,151 @@
+import * as z from 'zod/mini';
+import { assertMapSize, Cell, coverageByteLength, markCovered } from '@/lib/map/grid';
+import { strokeLine } from '@/lib/map/raster';
+import { parseJson } from '@/lib/net/http';
+import { RobotError } from '@/lib/robot/errors';
+import type { FloorMap, Obstacle, Point, Pose } from '@/lib/robot/model';
+import { tolerantArray } from '@/lib/util/tolerant-array';
+import { orNull, wireText } from '../wire-values';
+import { digestOf } from './digest';
+
+const CLEANING_WIDTH_CM = 25;
+const MAX_OBSTACLES = 200;
+// These bound the work that one answer can cause, far above what a real floor needs.
+const MAX_COATS_OF_PAINT = 8;
+const MAX_PATH_VISITS = 20_000_000;
+
+/** All that one map answer tells. */
+export interface Floor {
+  map: FloorMap;
+  freeAreaM2: number;
+  robot: Pose | null;
+  /** Flat x, y lists in centimetres. */
+  paths: number[][];
+  obstacles: Omit<Obstacle, 'at'>[];
+}
+
+// Checked where they are used: a schema for each of 50,000 numbers would cost more than the drawing.
+const numbers = z.custom<number[]>(Array.isArray);
+const answer = z.object({
+  metaData: orNull(z.object({ defaultMap: orNull(z.boolean()) })),
+  pixelSize: z.number().check(z.gte(1), z.lte(100)),
+  layers: z.array(z.object({ type: z.string(), pixels: orNull(numbers), compressedPixels: orNull(numbers) })),
+  entities: tolerantArray(
+    z.object({
+      type: z.string(),
+      points: numbers.check(z.refine((points) => points.length >= 2 && points.every(Number.isFinite))),
+      metaData: orNull(z.object({ angle: orNull(z.number()), label: wireText })),
+    }),
+  ),
+});
+type Answer = z.infer<typeof answer>;
+
+/** Flat x, y, count triples. Old maps list single cells instead. */
+function runsOf({ pixels, compressedPixels }: Answer['layers'][number]): number[] {
+  if (compressedPixels?.length) return compressedPixels;
+  return (pixels ?? []).flatMap((value, index) => (index % 2 === 1 ? [value, 1] : [value]));
+}
+
+/** The stated dimensions are not trusted, and the stated size is a mostly empty canvas. */
+function measure(layers: number[][]): {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+  cells: number;
+} {
+  let [left, top, right, bottom, cells] = [Infinity, Infinity, -Infinity, -Infinity, 0];
+  for (const runs of layers) {
+    for (let index = 0; index < runs.length; index += 3) {
+      const x = runs[index];
+      const y = runs[index + 1];
+      const count = runs[index + 2];
+      if (x !== (x | 0) || y !== (y | 0) || count !== (count | 0) || count < 1)
+        throw new RobotError('bad_answer');
+      if (x < left) left = x;
+      if (x + count > right) right = x + count;
+      if (y < top) top = y;
+      if (y >= bottom) bottom = y + 1;
+      cells += count;
+    }
+  }
+  return { left, top, right, bottom, cells };
+}
+
+const pointOf = ({ points }: Answer['entities'][number]): Point => ({ x: points[0], y: points[1] });
+
+/** Null where the robot has no map yet. */
+export function readFloor(text: string): Floor | null {
+  const { metaData, pixelSize, layers, entities } = parseJson(answer, text);
+  if (metaData?.defaultMap) return null;
+  const free = layers.filter(({ type }) => type === 'floor' || type === 'segment').map(runsOf);
+  const walls = layers.filter(({ type }) => type === 'wall').map(runsOf);
+  const [freeBox, wallBox] = [measure(free), measure(walls)];
+  if (freeBox.cells + wallBox.cells === 0) return null;
+  const [left, top] = [Math.min(freeBox.left, wallBox.left), Math.min(freeBox.top, wallBox.top)];
+  const width = Math.max(freeBox.right, wallBox.right) - left;
+  const height = Math.max(freeBox.bottom, wallBox.bottom) - top;
+  assertMapSize(width, height);
+  if (freeBox.cells + wallBox.cells > MAX_COATS_OF_PAINT * width * height) throw new RobotError('bad_answer');
+
+  const cells = new Uint8Array(width * height).fill(Cell.unknown);
+  const paint = (runs: number[], cell: number): void => {
+    for (let index = 0; index < runs.length; index += 3) {
+      const start = (runs[index + 1] - top) * width + runs[index] - left;
+      cells.fill(cell, start, start + runs[index + 2]);
+    }
+  };
+  // Layers overlap, and a wall must win.
+  for (const runs of free) paint(runs, Cell.free);
+  for (const runs of walls) paint(runs, Cell.wall);
+
+  const all = (type: string): Answer['entities'] => entities.filter((entity) => entity.type === type);
+  const [[dock], [robot]] = [all('charger_location'), all('robot_position')];
+  const frame = {
+    resolutionCm: pixelSize,
+    width,
+    height,
+    originX: left * pixelSize,
+    originY: top * pixelSize,
+  };
+  // The robot's own nonce changes even when the map does not.
+  const id = digestOf([[pixelSize, free.length], dock?.points ?? [], ...free, ...walls]);
+  return {
+    map: { id, ...frame, cells, dock: dock ? pointOf(dock) : null },
+    freeAreaM2: freeBox.cells * (pixelSize / 100) ** 2,
+    robot: robot ? { ...pointOf(robot), heading: (((robot.metaData?.angle ?? 0) % 360) + 360) % 360 } : null,
+    paths: all('path').map(({ points }) => points),
+    obstacles: all('obstacle')
+      .slice(0, MAX_OBSTACLES)
+      .map((entity) => ({
+        id: entity.points.slice(0, 2).join(),
+        ...pointOf(entity),
+        type: 'obstacle',
+        note: entity.metaData?.label ?? '',
+      })),
+  };
+}
+
+/** The robot keeps no coverage, so it is the free floor within the robot's width of its path. */
+export function coverageOf({ map, paths }: Floor): Uint8Array {
+  const { cells, resolutionCm } = map;
+  const bits = new Uint8Array(coverageByteLength(map));
+  const reachCells = Math.max(0, Math.round((CLEANING_WIDTH_CM / resolutionCm - 1) / 2));
+  const visit = (index: number): void => {
+    if (cells[index] === Cell.free) markCovered(bits, index);
+  };
+  let visits = 0;
+  for (const points of paths) {
+    let from = { x: points[0], y: points[1] };
+    for (let index = 0; index + 1 < points.length; index += 2) {
+      const to = { x: points[index], y: points[index + 1] };
+      const lengthCells = Math.hypot(to.x - from.x, to.y - from.y) / resolutionCm;
+      if (lengthCells < 1 && index + 3 < points.length) continue;
+      visits += (lengthCells / Math.max(reachCells, 1) + 2) * (2 * reachCells + 1) ** 2;
+      if (visits > MAX_PATH_VISITS) throw new RobotError('too_large');
+      strokeLine(map, from, to, reachCells, visit);
+      from = to;
+    }
+  }
+  return bits;
+}

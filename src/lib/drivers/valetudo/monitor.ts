@@ -1,0 +1,178 @@
+import type { Place, RobotStatus } from '@/lib/robot/model';
+import { MINUTE_MS, SECOND_MS } from '@/lib/util/clock';
+import type { ClientContext } from '../driver';
+import { Journal } from '../journal';
+import type { Api } from './api';
+import { readAttributes, type Reading } from './attributes';
+import { EventReader, eventsSchema, type WireEvent } from './events';
+import { FriendlyName } from './name';
+import { RunTracker } from './run-tracker';
+import { ifQuick, SideRead } from './side-read';
+import { readStatistics } from './statistics';
+import { conditionOf, faultsIn, openRunOf } from './status-view';
+import { Surveyor } from './surveyor';
+
+export const ATTRIBUTES = '/robot/state/attributes';
+
+// Each is a little under a multiple of the pace at which the status is read again.
+const NAME_AGE_MS = 25 * SECOND_MS;
+const EVENTS_AGE_MS = 55 * SECOND_MS;
+const RUN_STATISTICS_AGE_MS = 4 * SECOND_MS;
+const RESTING_STATISTICS_AGE_MS = 5 * MINUTE_MS;
+/** How far the stream may run behind an answer. */
+const STREAM_LAG_MS = 2 * SECOND_MS;
+
+/** Puts one status together from the robot's attributes and from all that it tells elsewhere. */
+export class Monitor {
+  readonly journal: Journal;
+  readonly runs: RunTracker;
+  readonly surveyor: Surveyor;
+  readonly name: FriendlyName;
+  /** Hears of changes that no caller is waiting for. */
+  onChange: ((status: RobotStatus) => void) | null = null;
+
+  private readonly events: EventReader;
+  private readonly side: Record<'name' | 'events' | 'statistics', SideRead>;
+  private reading: Reading | null = null;
+  private unfiledEvents: WireEvent[] | null = null;
+  private faultSince: number | null = null;
+  /** Readings are numbered when asked for or heard, and one never replaces a later one. */
+  private lastNumber = 0;
+  private takenNumber = 0;
+  private answersAwaited: Promise<unknown> = Promise.resolve();
+  /** The state that an answer, not the stream, last showed the robot to have left. */
+  private left: { value: string; at: number } | null = null;
+  /** Counts the starts and ends of runs, after which statistics that are on their way are out of date. */
+  private turn = 0;
+
+  constructor(
+    private readonly context: ClientContext,
+    private readonly api: Api,
+    private readonly offered: string[],
+  ) {
+    this.journal = new Journal(context);
+    this.surveyor = new Surveyor(context, api);
+    this.runs = new RunTracker(context, this.journal, this.surveyor);
+    this.events = new EventReader(context, this.journal);
+    this.name = new FriendlyName(context.notebook, api);
+    const beside = (read: () => Promise<void>): SideRead =>
+      new SideRead(context.clock, () => read().then(() => this.announce()));
+    this.side = {
+      name: beside(() => this.name.read()),
+      events: beside(() => this.readEvents()),
+      statistics: beside(() => this.readStatistics()),
+    };
+  }
+
+  async getStatus(): Promise<RobotStatus> {
+    const { side, context } = this;
+    const number = ++this.lastNumber;
+    const attributes = this.api.readText(ATTRIBUTES).then(readAttributes);
+    const events = side.events.ifOlderThan(EVENTS_AGE_MS);
+    const taken = attributes.then(async (reading) => {
+      // An error that began while the phone was away has its time in the events.
+      if (reading.fault && !this.journal.isWatching) await ifQuick(context.clock, events);
+      await this.take(reading, number, 'answer');
+    });
+    this.answersAwaited = taken.catch(() => null);
+    const { open, ended } = this.runs.book;
+    const statisticsAgeMs = open || ended ? RUN_STATISTICS_AGE_MS : RESTING_STATISTICS_AGE_MS;
+    const beside = [events, side.name.ifOlderThan(NAME_AGE_MS), side.statistics.ifOlderThan(statisticsAgeMs)];
+    await taken;
+    await ifQuick(context.clock, Promise.all(beside));
+    return this.status();
+  }
+
+  /** Takes an event of the stream. One that would undo what an answer has just shown is checked first. */
+  async hear(reading: Reading): Promise<void> {
+    const { left, context } = this;
+    if (left?.value === reading.value && context.clock.now() - left.at < STREAM_LAG_MS) {
+      this.left = null;
+      await this.getStatus();
+    } else {
+      await this.take(reading, ++this.lastNumber, 'stream');
+    }
+    this.announce();
+  }
+
+  /** Settles when a run that has just ended is in the journal. */
+  async runsLogged(): Promise<void> {
+    if (this.runs.book.ended) await this.side.statistics.settled;
+  }
+
+  announce(): void {
+    if (this.reading) this.onChange?.(this.status());
+  }
+
+  private async take(reading: Reading, number: number, source: 'answer' | 'stream'): Promise<void> {
+    const { clock } = this.context;
+    const isNew = (): boolean => reading.fault !== null && this.events.isNew(reading.fault);
+    const place = isNew() && this.journal.isWatching ? await ifQuick(clock, this.surveyor.locate()) : null;
+    if (number < this.takenNumber) return;
+    const [before, watched] = [this.reading, this.journal.isWatching];
+    if (source === 'answer' && before && before.value !== reading.value) {
+      this.left = { value: before.value, at: clock.now() };
+    }
+    this.takenNumber = number;
+    this.reading = reading;
+    if (isNew()) this.faultSince = watched ? clock.now() : null;
+    if (isNew() && place) this.surveyor.markFault(reading.fault!, place);
+
+    const runBefore = this.runs.book.open?.record.id;
+    this.runs.observe(reading, watched);
+    const run = this.runs.book.open?.record.id;
+    if (run && run !== runBefore) this.events.dropNotices();
+    this.file(reading, place);
+    if (before && (run !== runBefore || !watched)) {
+      this.turn++;
+      void this.side.statistics.afresh();
+    }
+  }
+
+  private file(reading: Reading, place: Place | null): void {
+    const since = this.events.review(reading.fault, this.unfiledEvents);
+    this.unfiledEvents = null;
+    this.faultSince = reading.fault && (this.faultSince ?? since);
+    const { state, batteryPercent, run } = this.status();
+    const faults = faultsIn(reading, this.events.notices).map((fault) =>
+      fault === reading.fault ? { ...fault, at: this.faultSince } : fault,
+    );
+    this.journal.observe({ state, batteryPercent, runId: run?.id ?? null, faults, place });
+  }
+
+  private async readEvents(): Promise<void> {
+    this.unfiledEvents = await this.api.read('/events', eventsSchema);
+    // Filing counts as a look at the robot, which only a recent reading justifies. Else the next one files them.
+    if (this.reading && this.journal.isWatching) this.file(this.reading, null);
+  }
+
+  private async readStatistics(): Promise<void> {
+    const { turn, runs } = this;
+    const { open } = runs.book;
+    const needsTotals = !open || open.count === null || open.inDoubt || !this.reading;
+    const statistics = await readStatistics(this.api, this.offered, needsTotals);
+    await this.answersAwaited;
+    // Its result and obstacle count depend on the map.
+    if (turn === this.turn && runs.book.ended && !runs.book.open)
+      await this.surveyor.survey().catch(() => null);
+    if (turn === this.turn && this.reading && this.journal.isWatching) runs.account(statistics, this.reading);
+  }
+
+  private status(): RobotStatus {
+    const { surveyor, context } = this;
+    const reading = this.reading!;
+    const { open, latestRunId } = this.runs.book;
+    const run = open && openRunOf(open.record, surveyor.floorM2, context.clock.now());
+    return {
+      ...conditionOf(reading, run, faultsIn(reading, this.events.notices)),
+      messageAt: reading.fault && this.faultSince,
+      robotTime: null,
+      position: surveyor.position,
+      name: this.name.value,
+      mapId: surveyor.mapId,
+      latestRunId,
+      log: this.journal.position,
+      scheduleVersion: null,
+    };
+  }
+}

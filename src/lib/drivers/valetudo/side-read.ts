@@ -1,0 +1,52 @@
+import type { Clock } from '@/lib/util/clock';
+
+/** The longest that anything on the side may hold up a status. */
+const GRACE_MS = 400;
+
+/** Gives what `work` gives if it is quick, else null. The work goes on either way. */
+export function ifQuick<Value>(clock: Clock, work: Promise<Value>): Promise<Value | null> {
+  return new Promise((resolve) => {
+    const cancel = clock.after(GRACE_MS, () => resolve(null));
+    void work
+      .catch(() => null)
+      .then(resolve)
+      .finally(cancel);
+  });
+}
+
+/** Something that is read beside the status now and then, one request at a time. Its failures are silent. */
+export class SideRead {
+  private askedAt = -Infinity;
+  private underWay: Promise<void> | null = null;
+  private wantedAgain = false;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly read: () => Promise<void>,
+  ) {}
+
+  /** Settles at once where nothing new was asked, so that a slow read holds up one status only. */
+  ifOlderThan(ageMs: number): Promise<void> {
+    const isDue = !this.underWay && Math.abs(this.clock.now() - this.askedAt) >= ageMs;
+    return isDue ? this.afresh() : Promise.resolve();
+  }
+
+  /** Reads now, or straight after the read that is under way. */
+  afresh(): Promise<void> {
+    this.wantedAgain = true;
+    return (this.underWay ??= this.readWhileWanted());
+  }
+
+  get settled(): Promise<void> {
+    return this.underWay ?? Promise.resolve();
+  }
+
+  private async readWhileWanted(): Promise<void> {
+    while (this.wantedAgain) {
+      this.wantedAgain = false;
+      this.askedAt = this.clock.now();
+      await this.read().catch(() => null);
+    }
+    this.underWay = null;
+  }
+}
