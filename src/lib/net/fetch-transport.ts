@@ -19,19 +19,26 @@ export async function fetchAnswer(url: string, request: WireRequest): Promise<Wi
     });
     const answerHeaders: Record<string, string> = {};
     response.headers.forEach((value, name) => (answerHeaders[name.toLowerCase()] = value));
-    const text = await readText(response, response.status === 200 ? onText : undefined);
+    const text = await readText(response, signal, response.status === 200 ? onText : undefined);
     return { status: response.status, headers: answerHeaders, text };
   } catch (error) {
     throw error instanceof RobotError ? error : new RobotError('no_answer');
   }
 }
 
-async function readText(response: Response, onText: WireRequest['onText']): Promise<string> {
+async function readText(
+  response: Response,
+  signal: AbortSignal,
+  onText: WireRequest['onText'],
+): Promise<string> {
   const reader = response.body?.getReader();
   if (!reader) return '';
   const decoder = new TextDecoder();
   let text = '';
   let byteCount = 0;
+  // With `redirect: 'error'`, Node's fetch stops passing an abort on to the body once it has collected garbage.
+  const cancel = (): void => void reader.cancel().catch(() => {});
+  signal.addEventListener('abort', cancel);
   try {
     for (let part = await reader.read(); !part.done; part = await reader.read()) {
       const chunk = decoder.decode(part.value, { stream: true });
@@ -40,8 +47,11 @@ async function readText(response: Response, onText: WireRequest['onText']): Prom
       else text += chunk;
     }
   } catch (error) {
-    reader.cancel().catch(() => {});
+    cancel();
     throw error;
+  } finally {
+    signal.removeEventListener('abort', cancel);
   }
+  if (signal.aborted) throw new RobotError('no_answer');
   return text + decoder.decode();
 }
