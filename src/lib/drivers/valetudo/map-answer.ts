@@ -140,7 +140,8 @@ export function coverageOf({ map, paths }: Floor): Uint8Array {
     for (let index = 0; index + 1 < points.length; index += 2) {
       const to = { x: points[index], y: points[index + 1] };
       const lengthCells = Math.hypot(to.x - from.x, to.y - from.y) / resolutionCm;
-      if (lengthCells < 1 && index + 3 < points.length) continue;
+      // Points lie far closer together than the robot is wide.
+      if (lengthCells < reachCells && index + 3 < points.length) continue;
       visits += (lengthCells / Math.max(reachCells, 1) + 2) * (2 * reachCells + 1) ** 2;
       if (visits > MAX_PATH_VISITS) throw new RobotError('too_large');
       strokeLine(map, from, to, reachCells, visit);

@@ -6,6 +6,7 @@ import type { Api } from './api';
 import { readAttributes, type Reading } from './attributes';
 import { EventReader, eventsSchema, type WireEvent } from './events';
 import { FriendlyName } from './name';
+import { ReadingOrder, type Ticket } from './reading-order';
 import { RunTracker } from './run-tracker';
 import { ifQuick, SideRead } from './side-read';
 import { readStatistics } from './statistics';
@@ -19,8 +20,6 @@ const NAME_AGE_MS = 25 * SECOND_MS;
 const EVENTS_AGE_MS = 55 * SECOND_MS;
 const RUN_STATISTICS_AGE_MS = 4 * SECOND_MS;
 const RESTING_STATISTICS_AGE_MS = 5 * MINUTE_MS;
-/** How far the stream may run behind an answer. */
-const STREAM_LAG_MS = 2 * SECOND_MS;
 
 /** Puts one status together from the robot's attributes and from all that it tells elsewhere. */
 export class Monitor {
@@ -33,15 +32,10 @@ export class Monitor {
 
   private readonly events: EventReader;
   private readonly side: Record<'name' | 'events' | 'statistics', SideRead>;
-  private reading: Reading | null = null;
+  private readonly order: ReadingOrder;
   private unfiledEvents: WireEvent[] | null = null;
   private faultSince: number | null = null;
-  /** Readings are numbered when asked for or heard, and one never replaces a later one. */
-  private lastNumber = 0;
-  private takenNumber = 0;
   private answersAwaited: Promise<unknown> = Promise.resolve();
-  /** The state that an answer, not the stream, last showed the robot to have left. */
-  private left: { value: string; at: number } | null = null;
   /** Counts the starts and ends of runs, after which statistics that are on their way are out of date. */
   private turn = 0;
 
@@ -50,6 +44,7 @@ export class Monitor {
     private readonly api: Api,
     private readonly offered: string[],
   ) {
+    this.order = new ReadingOrder(context.clock);
     this.journal = new Journal(context);
     this.surveyor = new Surveyor(context, api);
     this.runs = new RunTracker(context, this.journal, this.surveyor);
@@ -66,13 +61,13 @@ export class Monitor {
 
   async getStatus(): Promise<RobotStatus> {
     const { side, context } = this;
-    const number = ++this.lastNumber;
+    const ticket = this.order.ticket('answer');
     const attributes = this.api.readText(ATTRIBUTES).then(readAttributes);
     const events = side.events.ifOlderThan(EVENTS_AGE_MS);
     const taken = attributes.then(async (reading) => {
       // An error that began while the phone was away has its time in the events.
       if (reading.fault && !this.journal.isWatching) await ifQuick(context.clock, events);
-      await this.take(reading, number, 'answer');
+      await this.take(reading, ticket);
     });
     this.answersAwaited = taken.catch(() => null);
     const { open, ended } = this.runs.book;
@@ -85,13 +80,8 @@ export class Monitor {
 
   /** Takes an event of the stream. One that would undo what an answer has just shown is checked first. */
   async hear(reading: Reading): Promise<void> {
-    const { left, context } = this;
-    if (left?.value === reading.value && context.clock.now() - left.at < STREAM_LAG_MS) {
-      this.left = null;
-      await this.getStatus();
-    } else {
-      await this.take(reading, ++this.lastNumber, 'stream');
-    }
+    if (this.order.mayBeLate(reading)) await this.getStatus();
+    else await this.take(reading, this.order.ticket('stream'));
     this.announce();
   }
 
@@ -101,20 +91,15 @@ export class Monitor {
   }
 
   announce(): void {
-    if (this.reading) this.onChange?.(this.status());
+    if (this.order.reading) this.onChange?.(this.status());
   }
 
-  private async take(reading: Reading, number: number, source: 'answer' | 'stream'): Promise<void> {
+  private async take(reading: Reading, ticket: Ticket): Promise<void> {
     const { clock } = this.context;
     const isNew = (): boolean => reading.fault !== null && this.events.isNew(reading.fault);
     const place = isNew() && this.journal.isWatching ? await ifQuick(clock, this.surveyor.locate()) : null;
-    if (number < this.takenNumber) return;
-    const [before, watched] = [this.reading, this.journal.isWatching];
-    if (source === 'answer' && before && before.value !== reading.value) {
-      this.left = { value: before.value, at: clock.now() };
-    }
-    this.takenNumber = number;
-    this.reading = reading;
+    const [before, watched] = [this.order.reading, this.journal.isWatching];
+    if (!this.order.admit(reading, ticket)) return;
     if (isNew()) this.faultSince = watched ? clock.now() : null;
     if (isNew() && place) this.surveyor.markFault(reading.fault!, place);
 
@@ -143,24 +128,25 @@ export class Monitor {
   private async readEvents(): Promise<void> {
     this.unfiledEvents = await this.api.read('/events', eventsSchema);
     // Filing counts as a look at the robot, which only a recent reading justifies. Else the next one files them.
-    if (this.reading && this.journal.isWatching) this.file(this.reading, null);
+    if (this.order.reading && this.journal.isWatching) this.file(this.order.reading, null);
   }
 
   private async readStatistics(): Promise<void> {
     const { turn, runs } = this;
     const { open } = runs.book;
-    const needsTotals = !open || open.count === null || open.inDoubt || !this.reading;
+    const needsTotals = !open || open.count === null || open.inDoubt || !this.order.reading;
     const statistics = await readStatistics(this.api, this.offered, needsTotals);
     await this.answersAwaited;
     // Its result and obstacle count depend on the map.
     if (turn === this.turn && runs.book.ended && !runs.book.open)
       await this.surveyor.survey().catch(() => null);
-    if (turn === this.turn && this.reading && this.journal.isWatching) runs.account(statistics, this.reading);
+    if (turn === this.turn && this.order.reading && this.journal.isWatching)
+      runs.account(statistics, this.order.reading);
   }
 
   private status(): RobotStatus {
     const { surveyor, context } = this;
-    const reading = this.reading!;
+    const reading = this.order.reading!;
     const { open, latestRunId } = this.runs.book;
     const run = open && openRunOf(open.record, surveyor.floorM2, context.clock.now());
     return {
