@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from '
 import { homedir } from 'node:os';
 import { dirname, join } from 'node:path';
 import * as z from 'zod/mini';
-import { tryParseJson } from '@/lib/net/http';
+import { tryParseJson } from '@/lib/util/json';
 import type { RobotFamily } from '@/lib/robot/model';
 import { newStandInState, type StandInState } from '@/lib/stand-in/state';
 import { UsageError } from '../usage-error';

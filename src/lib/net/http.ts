@@ -2,6 +2,7 @@ import { createParser } from 'eventsource-parser';
 import type * as z from 'zod/mini';
 import { RobotError } from '@/lib/robot/errors';
 import type { Clock } from '@/lib/util/clock';
+import { tryParseJson } from '@/lib/util/json';
 import { MAX_ANSWER_BYTES, type HttpMethod, type Transport, type WireAnswer } from './transport';
 
 export const REQUEST_TIMEOUT_MS = 5000;
@@ -89,15 +90,6 @@ export function createHttp({
       });
     },
   };
-}
-
-/** Reads a robot's JSON, or gives null where it is not JSON of that shape. */
-export function tryParseJson<Value>(schema: z.ZodMiniType<Value>, text: string): Value | null {
-  try {
-    return schema.safeParse(JSON.parse(text)).data ?? null;
-  } catch {
-    return null;
-  }
 }
 
 export function parseJson<Value>(schema: z.ZodMiniType<Value>, text: string): Value {

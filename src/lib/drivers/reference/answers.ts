@@ -1,7 +1,8 @@
 import { toByteArray } from 'base64-js';
 import * as z from 'zod/mini';
 import { assertMapSize } from '@/lib/map/grid';
-import { parseJson, tryParseJson } from '@/lib/net/http';
+import { parseJson } from '@/lib/net/http';
+import { tryParseJson } from '@/lib/util/json';
 import type { WireAnswer } from '@/lib/net/transport';
 import { RobotError, type FailureKind } from '@/lib/robot/errors';
 import {

@@ -1,4 +1,5 @@
-import { REQUEST_TIMEOUT_MS, tryParseJson } from '@/lib/net/http';
+import { REQUEST_TIMEOUT_MS } from '@/lib/net/http';
+import { tryParseJson } from '@/lib/util/json';
 import { failedAs, RobotError } from '@/lib/robot/errors';
 import type { Command, Place } from '@/lib/robot/model';
 import { acceptedAnswer, commandResultAnswer, type CommandResult } from './answers';

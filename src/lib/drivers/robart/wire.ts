@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import { parseJson, tryParseJson, type Http } from '@/lib/net/http';
+import { parseJson, type Http } from '@/lib/net/http';
+import { tryParseJson } from '@/lib/util/json';
 import type { WireAnswer } from '@/lib/net/transport';
 import { failedAs, RobotError } from '@/lib/robot/errors';
 import { OPEN_ACCESS, type ClientContext, type Notebook } from '../driver';

@@ -1,6 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import * as z from 'zod/mini';
-import { parseJson, tryParseJson, type Http } from '@/lib/net/http';
+import { parseJson, type Http } from '@/lib/net/http';
+import { tryParseJson } from '@/lib/util/json';
 import type { HttpMethod, WireAnswer } from '@/lib/net/transport';
 import { RobotError } from '@/lib/robot/errors';
 import { toRobotText } from '@/lib/robot/plain-text';

@@ -1,0 +1,100 @@
+import { faultRaisedBy, type EpisodeRow } from '@/lib/messages/episodes';
+import {
+  faultEventType,
+  faultOf,
+  needsPerson,
+  severityRank,
+  UNNAMED_FAULT,
+  type Fault,
+} from '@/lib/robot/faults';
+import type { LogPage, RobotEvent, RobotStatus } from '@/lib/robot/model';
+import type { History } from '@/lib/storage/record-schemas';
+import { DAY_MS } from '@/lib/util/clock';
+import { Ledger, type Circumstances } from './ledger';
+
+const EARLIEST_PLAUSIBLE = Date.UTC(2020, 0, 1);
+
+/** A time from a robot whose clock was plainly wrong is no time. */
+export function plausibleTime(at: number | null, now: number): number | null {
+  return at !== null && at >= EARLIEST_PLAUSIBLE && at <= now + DAY_MS ? at : null;
+}
+
+/** Applies a page that was read from `afterSeq`. A page that would leave a gap, or is old, changes nothing. */
+export function mergeLogPage(
+  history: History,
+  page: LogPage,
+  afterSeq: number,
+  circumstances: Circumstances,
+): History {
+  const sameEpoch = history.cursor?.epoch === page.epoch;
+  const known = sameEpoch ? history.cursor!.seq : 0;
+  if (afterSeq > known || (sameEpoch && page.lastSeq <= known)) return history;
+
+  const ledger = new Ledger(history, circumstances);
+  const time = (at: number | null): number | null => plausibleTime(at, circumstances.now);
+  if (!sameEpoch) ledger.abandonOpenRows();
+  for (const item of page.items.filter(({ seq }) => seq > known).sort((a, b) => a.seq - b.seq)) {
+    if ('run' in item)
+      ledger.putRun({ ...item.run, startedAt: time(item.run.startedAt), endedAt: time(item.run.endedAt) });
+    else if (!ledger.hasEvent(item.event.id)) applyEvent(ledger, { ...item.event, at: time(item.event.at) });
+  }
+  return { ...ledger.toHistory(), cursor: { epoch: page.epoch, seq: page.lastSeq } };
+}
+
+function applyEvent(ledger: Ledger, event: RobotEvent): void {
+  const fault = faultRaisedBy(event);
+  if (fault) ledger.raise({ ...event, code: fault.code }, fault.severity, true);
+  else if (event.type === 'cleared') ledger.clear(event.code ?? UNNAMED_FAULT, event.at);
+  else ledger.addActivity(event);
+}
+
+function hasEnded({ code, episode }: EpisodeRow, fault: Fault | null): boolean {
+  if (!fault) return true;
+  // A status names only the worst fault, so a milder one may be hiding behind it.
+  return (
+    !episode.logged && code !== fault.code && severityRank(episode.severity) >= severityRank(fault.severity)
+  );
+}
+
+/**
+ * Makes the episodes agree with a status that is exactly as new as the log, for whatever the log left out.
+ * `changedAt` is null where the phone was not there to see the change.
+ */
+export function reconcileWithStatus(
+  history: History,
+  status: RobotStatus,
+  changedAt: number | null,
+  circumstances: Circumstances,
+): History {
+  const fault = faultOf(status);
+  const open = history.events.filter((row): row is EpisodeRow => row.episode?.open === true);
+  const ended = open.filter((row) => hasEnded(row, fault));
+  const stands = (row: EpisodeRow): boolean =>
+    row.code === fault?.code ||
+    (fault?.code === UNNAMED_FAULT && row.episode.logged && needsPerson(row.episode.severity));
+  const standing = open.find(stands);
+  // The log cannot say whether an unknown code halted the robot; the first status with it can.
+  const regraded =
+    fault &&
+    standing?.alertDue &&
+    standing.code === fault.code &&
+    standing.episode.severity !== fault.severity;
+  if (ended.length === 0 && (!fault || standing) && !regraded) return history;
+
+  const ledger = new Ledger(history, circumstances);
+  for (const { code } of ended) ledger.clear(code, changedAt);
+  if (regraded) ledger.putEpisode(standing, { severity: fault.severity });
+  if (fault && !standing) {
+    const { severity, ...details } = fault;
+    const { position, mapId } = status;
+    const place = position && mapId !== null ? { mapId, x: position.x, y: position.y } : null;
+    const id = `observed ${history.nextOrder}`;
+    const runId = status.run?.id ?? null;
+    ledger.raise(
+      { ...details, id, type: faultEventType(fault.code), at: changedAt, runId, place },
+      severity,
+      false,
+    );
+  }
+  return ledger.toHistory();
+}

@@ -1,0 +1,27 @@
+import { describe, expect, it } from 'vitest';
+import { ROBOT_FAMILIES } from '@/lib/robot/model';
+import { MINUTE_MS } from '@/lib/util/clock';
+import { pairedHome } from '@/testing/test-home';
+
+describe.each(ROBOT_FAMILIES)('a %s robot', (family) => {
+  it('cleans, gets stuck, resumes and finishes as one run with one episode', async () => {
+    const { home, device, phone } = await pairedHome(family);
+    const { commander } = phone.session(device);
+    expect(await home.clock.until(commander.order({ type: 'start' }))).toBe(true);
+    await home.clock.advance(MINUTE_MS);
+    device.robot.change(({ body }) => body.raiseFault('stuck', 'Stuck'));
+    await home.clock.advance(10_000);
+    expect(phone.robot(device).sighting?.status).toMatchObject({ state: 'error', errorCode: 'stuck' });
+    expect(await home.clock.until(commander.order({ type: 'resume' }))).toBe(true);
+    await home.clock.advance(20 * MINUTE_MS);
+
+    const { history, maps, sighting } = phone.robot(device);
+    expect(sighting?.status.state).toBe('charging');
+    expect(history.runs).toMatchObject([{ result: 'completed' }]);
+    expect(history.events.filter(({ episode }) => episode)).toMatchObject([
+      { code: 'stuck', episode: { open: false } },
+    ]);
+    expect(maps.runs).toMatchObject([{ runId: history.runs[0].id, mapId: expect.any(String), final: true }]);
+    expect(phone.announcements.map(({ kind }) => kind)).toEqual(['event', 'cleared', 'run']);
+  });
+});

@@ -1,0 +1,212 @@
+import { createStore } from 'zustand/vanilla';
+import { currentNetwork } from '@/lib/link/finder';
+import { revokeToken } from '@/lib/link/open-client';
+import { DEFAULT_NAME } from '@/lib/robot/name';
+import { Database } from '@/lib/storage/database';
+import { robotIdsIn, robotKey, SETTINGS_KEY } from '@/lib/storage/keys';
+import { settingsSchema, type Profile, type Settings } from '@/lib/storage/record-schemas';
+import type { Environment } from './environment';
+import { eraseRobot, isHalfRemoved, readProfile, readRobotState } from './robot-records';
+import { RobotSession } from './robot-session';
+import type { RobotSlot, RobotState } from './robot-state';
+
+export interface HouseholdState {
+  /** `newer_format`: a later release wrote the stored data, so this one leaves it alone. */
+  phase: 'loading' | 'ready' | 'newer_format' | 'unreadable';
+  settings: Settings;
+  /** By serial, in the order they were paired. */
+  robots: ReadonlyMap<string, RobotState>;
+}
+
+export type NewRobot = Pick<Profile, 'id' | 'family' | 'model' | 'firmwareVersion' | 'address'>;
+
+export function activeRobotOf({ robots, settings }: HouseholdState): RobotState | undefined {
+  return robots.get(settings.activeRobotId ?? '') ?? robots.values().next().value;
+}
+
+/** The robots that this phone is paired with, and which of them it follows how closely. */
+export class Household {
+  readonly store = createStore<HouseholdState>(() => ({
+    phase: 'loading',
+    settings: { activeRobotId: null, notifications: false, problemsOnly: false },
+    robots: new Map(),
+  }));
+  readonly database: Database;
+  inForeground = true;
+
+  private homeIsShown = false;
+  private readonly sessions = new Map<string, RobotSession>();
+  private onWifi = true;
+  private erasing: Promise<unknown> = Promise.resolve();
+
+  constructor(readonly env: Environment) {
+    this.database = new Database(env.keyValues, {
+      onProblem: (problem) => env.announce({ kind: 'storage', problem }),
+      surrenderKeys: () => this.surrenderOldestCoverage(),
+    });
+  }
+
+  async load(): Promise<void> {
+    const { database, store } = this;
+    try {
+      if (!(await database.open())) return store.setState({ phase: 'newer_format' });
+      const settings = (await database.read(SETTINGS_KEY, settingsSchema)) ?? store.getState().settings;
+      const states = await Promise.all(robotIdsIn(database.keys()).map((id) => this.loadRobot(id)));
+      const paired = states
+        .filter((state) => state !== null)
+        .sort((a, b) => a.profile.pairedAt - b.profile.pairedAt);
+      for (const state of paired) this.startSession(state);
+      store.setState({ phase: 'ready', settings });
+      this.setPaces();
+    } catch {
+      store.setState({ phase: 'unreadable' });
+    }
+  }
+
+  session(robotId: string): RobotSession | undefined {
+    return this.sessions.get(robotId);
+  }
+
+  setHomeShown(shown: boolean): void {
+    this.homeIsShown = shown;
+  }
+
+  /** Whether this robot's Home is on the screen. */
+  isWatching(robotId: string): boolean {
+    return this.homeIsShown && activeRobotOf(this.store.getState())?.profile.id === robotId;
+  }
+
+  setForeground(inForeground: boolean): void {
+    this.inForeground = inForeground;
+    this.setPaces();
+  }
+
+  onNetworkChange(onWifi: boolean): void {
+    this.onWifi = onWifi;
+    for (const { link } of this.sessions.values()) link.restart();
+  }
+
+  retryUnreachable(): void {
+    for (const { link } of this.sessions.values()) if (!link.connection) link.restart();
+  }
+
+  select(activeRobotId: string): void {
+    void this.changeSettings({ activeRobotId });
+    this.setPaces();
+  }
+
+  changeSettings(change: Partial<Settings>): Promise<boolean> {
+    this.store.setState(({ settings }) => ({ settings: { ...settings, ...change } }));
+    return this.database.write(SETTINGS_KEY, () => this.store.getState().settings);
+  }
+
+  /** Saves a robot that has just given its token. A known serial keeps all it has. False where that failed. */
+  async adopt(robot: NewRobot, token: string): Promise<boolean> {
+    const { env, database } = this;
+    await this.erasing;
+    if (isHalfRemoved(database, robot.id) && !(await eraseRobot(database, env.secrets, robot.id)))
+      return false;
+    const known = this.session(robot.id);
+    const blank = {
+      name: DEFAULT_NAME,
+      nameState: 'unchosen',
+      nameLastRead: null,
+      capabilities: null,
+    } as const;
+    const network = await currentNetwork(env.lan);
+    const profile = { ...blank, pairedAt: env.clock.now(), ...known?.slot.get().profile, ...robot, network };
+    const session = known ?? this.startSession(await readRobotState(database, profile));
+    // The record first: killed in between, the app asks to pair again and holds no ownerless secret.
+    const stored =
+      (await session.slot.save('profile', profile)) &&
+      (await session.tokens.set(token).then(
+        () => true,
+        () => false,
+      ));
+    if (!stored) {
+      if (!known) await this.remove(robot.id);
+      return false;
+    }
+    session.link.restart();
+    this.select(robot.id);
+    return true;
+  }
+
+  /** Works offline. False where something could not be deleted yet; the next start tries again. */
+  remove(robotId: string): Promise<boolean> {
+    const session = this.session(robotId);
+    if (!session) return Promise.resolve(true);
+    const { profile } = session.slot.get();
+    this.sessions.delete(robotId);
+    session.sleep();
+    session.maps.close();
+    this.store.setState(({ robots }) => ({ robots: new Map([...robots].filter(([id]) => id !== robotId)) }));
+    void this.changeSettings({ activeRobotId: activeRobotOf(this.store.getState())?.profile.id ?? null });
+    this.setPaces();
+    const erased = session.tokens
+      .get()
+      .catch(() => null)
+      .then((token) => {
+        if (token) void revokeToken(this.env, profile, token);
+        return eraseRobot(this.database, this.env.secrets, robotId);
+      });
+    this.erasing = Promise.all([this.erasing, erased]).then(() => {});
+    return erased;
+  }
+
+  private async loadRobot(robotId: string): Promise<RobotState | null> {
+    if (isHalfRemoved(this.database, robotId)) {
+      await eraseRobot(this.database, this.env.secrets, robotId);
+      return null;
+    }
+    const profile = await readProfile(this.database, robotId);
+    return profile && readRobotState(this.database, { ...profile, id: robotId });
+  }
+
+  private startSession(initial: RobotState): RobotSession {
+    const { id } = initial.profile;
+    let state = initial;
+    const publish = (): void =>
+      this.store.setState(({ robots }) => ({ robots: new Map(robots).set(id, state) }));
+    const isPaired = (): boolean => this.sessions.get(id)?.slot === slot;
+    const slot: RobotSlot = {
+      id,
+      get: () => state,
+      set(change) {
+        state = { ...state, ...change };
+        if (isPaired()) publish();
+      },
+      save: async (part, record) => {
+        slot.set({ [part]: record });
+        return isPaired() && this.database.write(robotKey(id, part), () => state[part]);
+      },
+    };
+    const isWatched = (): boolean => this.isWatching(id);
+    const session = new RobotSession({
+      env: this.env,
+      database: this.database,
+      slot,
+      isOnWifi: () => this.onWifi,
+      isWatched,
+    });
+    this.sessions.set(id, session);
+    publish();
+    return session;
+  }
+
+  private setPaces(): void {
+    const activeId = activeRobotOf(this.store.getState())?.profile.id;
+    for (const [id, session] of this.sessions) {
+      if (this.inForeground) session.link.setPace(id === activeId ? 'live' : 'occasional');
+      else session.sleep();
+    }
+  }
+
+  private surrenderOldestCoverage(): string[] {
+    const spares = [...this.sessions.values()].flatMap(({ maps }) =>
+      maps.oldestSpare ? { maps, ...maps.oldestSpare } : [],
+    );
+    const [oldest] = spares.sort((a, b) => a.startedAt - b.startedAt);
+    return oldest ? oldest.maps.surrender(oldest.runId) : [];
+  }
+}

@@ -1,0 +1,126 @@
+import { HistorySync } from '@/lib/history/history-sync';
+import { withAllSeen } from '@/lib/history/seen';
+import { keepRobotClock } from '@/lib/link/clock-keeper';
+import { Commander } from '@/lib/link/commander';
+import type { Connection } from '@/lib/link/connection';
+import { Link } from '@/lib/link/link';
+import { TokenKeeper } from '@/lib/link/token-keeper';
+import { MapLibrary } from '@/lib/map/map-library';
+import { MapSync } from '@/lib/map/map-sync';
+import { NameSync } from '@/lib/naming/name-sync';
+import { rename } from '@/lib/naming/rename';
+import type { RobotStatus } from '@/lib/robot/model';
+import { ScheduleEditor } from '@/lib/schedule/schedule-editor';
+import { ScheduleSync } from '@/lib/schedule/schedule-sync';
+import type { Database } from '@/lib/storage/database';
+import { createNotebook } from '@/lib/storage/notebook';
+import { SECOND_MS } from '@/lib/util/clock';
+import type { Environment } from './environment';
+import type { RobotSlot } from './robot-state';
+
+/** A shorter gap is a Wi-Fi blip, or the wait between two looks at a robot that is not active. */
+const ABSENCE_MS = 75 * SECOND_MS;
+
+export interface SessionSetup {
+  env: Environment;
+  database: Database;
+  slot: RobotSlot;
+  isOnWifi(): boolean;
+  /** Whether this robot's Home is on the screen. */
+  isWatched(): boolean;
+}
+
+/** Everything that the app does with one paired robot. */
+export class RobotSession {
+  readonly link: Link;
+  readonly tokens: TokenKeeper;
+  readonly commander: Commander;
+  readonly schedule: ScheduleEditor;
+  readonly maps: MapLibrary;
+
+  private syncs: { name: NameSync; schedule: ScheduleSync } | null = null;
+  private hasSlept = true;
+
+  constructor(private readonly setup: SessionSetup) {
+    const { env, database, slot, isOnWifi } = setup;
+    const notebook = createNotebook(
+      () => slot.get().history.driverNotes,
+      (driverNotes) => slot.save('history', { ...slot.get().history, driverNotes }),
+    );
+    this.tokens = new TokenKeeper(env.secrets, slot.id);
+    const onConnect = (connection: Connection, unseenForMs: number) => this.attach(connection, unseenForMs);
+    this.link = new Link({ env, slot, tokens: this.tokens, notebook, isOnWifi, onConnect });
+    this.commander = new Commander(env, slot, () => this.link.connection);
+    this.schedule = new ScheduleEditor(slot, () => this.refreshSchedule());
+    this.maps = new MapLibrary(database, env.queries, slot);
+  }
+
+  get slot(): RobotSlot {
+    return this.setup.slot;
+  }
+
+  sleep(): void {
+    this.hasSlept = true;
+    this.link.setPace('asleep');
+  }
+
+  async rename(typed: string): Promise<boolean> {
+    const stored = await rename(this.slot, typed);
+    this.syncs?.name.onRename();
+    return stored;
+  }
+
+  refreshSchedule(): void {
+    this.syncs?.schedule.refresh();
+  }
+
+  /** False where the robot did not take it. */
+  async adoptPhoneTimeZone(): Promise<boolean> {
+    const setting = this.link.connection && this.syncs?.schedule.setTimeZone(this.setup.env.timeZone());
+    return Boolean(await setting?.catch(() => null));
+  }
+
+  markAllSeen(): void {
+    this.dismissAwayNews();
+    void this.slot.save('history', withAllSeen(this.slot.get().history));
+  }
+
+  dismissAwayNews(): void {
+    this.slot.set({ away: null });
+  }
+
+  private attach(connection: Connection, unseenForMs: number): (status: RobotStatus) => void {
+    const { env, slot, isWatched } = this.setup;
+    const { clock } = env;
+    const maps = new MapSync({
+      clock,
+      slot,
+      connection,
+      library: this.maps,
+      isLive: this.link.pace === 'live',
+    });
+    const history = new HistorySync({
+      env,
+      slot,
+      connection,
+      afterAbsence: this.hasSlept || unseenForMs > ABSENCE_MS,
+      isWatched,
+      endedRunId: () => this.commander.endedRunId,
+      onSynced: () => {
+        this.hasSlept = false;
+        maps.onHistorySynced();
+      },
+    });
+    const keepClock = keepRobotClock(connection, clock, !slot.get().history.imported);
+    const syncs = {
+      name: new NameSync(env, slot, connection),
+      schedule: new ScheduleSync(env, slot, connection),
+    };
+    this.syncs = syncs;
+    return (status) => {
+      for (const listener of [this.commander, history, syncs.name, syncs.schedule, maps])
+        listener.onStatus(status);
+      keepClock(status);
+    };
+  }
+}

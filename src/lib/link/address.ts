@@ -1,0 +1,62 @@
+import ipaddr from 'ipaddr.js';
+
+export interface RobotAddress {
+  /** Lower case; an IPv6 address in brackets. */
+  host: string;
+  port: number | null;
+}
+
+export type AddressProblem = 'empty' | 'malformed' | 'https' | 'bad_port' | 'not_local';
+
+const MAX_TYPED_LENGTH = 300;
+const LOCAL_RANGES = ['private', 'loopback', 'linkLocal', 'uniqueLocal'];
+const ADDRESS = /^(\[[0-9a-f:.]+\]|[a-z0-9_.-]+)(?::(\d*))?(?:[/?#].*)?$/;
+
+/** Reads an address as people type or paste it, and accepts it only on the local network. */
+export function readAddress(typed: string): RobotAddress | { problem: AddressProblem } {
+  if (typed.length > MAX_TYPED_LENGTH) return { problem: 'malformed' };
+  // Some number pads have a comma, or an ideographic full stop, where the dot should be.
+  const text = typed
+    .normalize('NFKC')
+    .replace(/[\s\p{Cf}]/gu, '')
+    .replace(/[,。]/g, '.')
+    .toLowerCase();
+  if (text === '') return { problem: 'empty' };
+  if (text.startsWith('https://')) return { problem: 'https' };
+  const match = ADDRESS.exec(text.replace(/^http:\/\//, ''));
+  if (!match) return { problem: 'malformed' };
+  const port = match[2] ? Number(match[2]) : null;
+  if (port !== null && (port < 1 || port > 65535)) return { problem: 'bad_port' };
+
+  const name = match[1].replace(/\.$/, '');
+  if (name === 'localhost') return { host: '127.0.0.1', port };
+  if (/^([a-z0-9_-]+\.)+local$/.test(name)) return { host: name, port };
+  if (!/^[\d.]+$|^\[/.test(name)) return { problem: 'not_local' };
+
+  // Routers print 192.168.001.020, which URL parsers would read as octal.
+  const digits = name.startsWith('[') ? name.slice(1, -1) : name.replace(/\b0+(?=\d)/g, '');
+  if (!ipaddr.IPv4.isValidFourPartDecimal(digits) && !ipaddr.IPv6.isValid(digits))
+    return { problem: 'malformed' };
+  const ip = ipaddr.process(digits);
+  if (!LOCAL_RANGES.includes(ip.range())) return { problem: 'not_local' };
+  return { host: ip.kind() === 'ipv6' ? `[${ip}]` : String(ip), port };
+}
+
+/** `host:port` for an address that a device gave; null unless it is a local one. */
+export function toLocalAddress(text: string): string | null {
+  const reading = readAddress(text);
+  return 'host' in reading ? `${reading.host}:${reading.port ?? 80}` : null;
+}
+
+export function portOf(address: string): number {
+  return Number(address.slice(address.lastIndexOf(':') + 1));
+}
+
+/** The first three numbers of a private IPv4 address, as in `192.168.1`. */
+export function subnetOf(phoneAddress: string | null): string | null {
+  const isPrivate =
+    phoneAddress !== null &&
+    ipaddr.IPv4.isValid(phoneAddress) &&
+    ipaddr.parse(phoneAddress).range() === 'private';
+  return isPrivate ? phoneAddress.slice(0, phoneAddress.lastIndexOf('.')) : null;
+}

@@ -1,0 +1,20 @@
+import type { CommandState, RobotState } from '@/lib/household/robot-state';
+import { stateAllows } from '@/lib/robot/command-rules';
+import type { CommandType } from '@/lib/robot/model';
+
+export type Blocker = 'not_connected' | 'command_under_way' | 'state';
+
+export function isUnderWay(command: CommandState | null): command is CommandState & { problem: null } {
+  return command !== null && command.problem === null;
+}
+
+/** Why a command's button is off, or null where it is on. The sender obeys the same answer. */
+export function blockerOf(
+  type: CommandType,
+  { link, sighting, command }: Pick<RobotState, 'link' | 'sighting' | 'command'>,
+): Blocker | null {
+  if (link.state !== 'connected' || !sighting) return 'not_connected';
+  // Stop is never held up by another command, only by itself.
+  if (isUnderWay(command) && (type !== 'stop' || command.type === 'stop')) return 'command_under_way';
+  return stateAllows(type, sighting.status) ? null : 'state';
+}

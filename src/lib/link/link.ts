@@ -1,0 +1,200 @@
+import { dequal } from 'dequal';
+import type { Notebook } from '@/lib/drivers/driver';
+import type { Environment } from '@/lib/household/environment';
+import type { LinkState, LinkTrouble, RobotSlot } from '@/lib/household/robot-state';
+import { createHttp, type Http } from '@/lib/net/http';
+import { failureOf } from '@/lib/robot/errors';
+import type { RobotStatus } from '@/lib/robot/model';
+import type { Profile } from '@/lib/storage/record-schemas';
+import { SECOND_MS, sleep } from '@/lib/util/clock';
+import { backoffMs } from './backoff';
+import { Connection } from './connection';
+import { followStatus, pollOccasionally } from './follow-status';
+import { confirmIdentity, openClient } from './open-client';
+import { Relocator } from './relocator';
+import type { TokenKeeper } from './token-keeper';
+
+const SIGHTING_SAVE_INTERVAL_MS = 30 * SECOND_MS;
+
+/** The active robot is followed live, the others now and then, and none in the background. */
+export type Pace = 'live' | 'occasional' | 'asleep';
+
+export interface LinkSetup {
+  env: Environment;
+  slot: RobotSlot;
+  tokens: TokenKeeper;
+  notebook: Notebook;
+  isOnWifi(): boolean;
+  /** Called with each connection's first status in place; gives the listener for all its statuses. */
+  onConnect(connection: Connection, unseenForMs: number): (status: RobotStatus) => void;
+}
+
+/** Connects to one robot, notices when it is gone, and keeps trying. */
+export class Link {
+  /** Set exactly while the state is `connected`. */
+  connection: Connection | null = null;
+  pace: Pace = 'asleep';
+
+  private attempts: AbortController | null = null;
+  private readonly relocator: Relocator;
+  private sightingSavedAt = -Infinity;
+
+  constructor(private readonly setup: LinkSetup) {
+    this.relocator = new Relocator(setup.env);
+  }
+
+  setPace(pace: Pace): void {
+    if (pace === this.pace) return;
+    this.pace = pace;
+    this.restart();
+  }
+
+  /** Starts over at once, skipping the backoff. */
+  restart(): void {
+    this.attempts?.abort();
+    this.relocator.reset();
+    if (this.pace === 'asleep') return this.show({ state: 'disconnected', reason: null });
+    this.show({ state: 'discovering', reason: null });
+    void this.keepTrying((this.attempts = new AbortController()).signal);
+  }
+
+  moveTo(address: string): void {
+    this.updateProfile({ address });
+    this.restart();
+  }
+
+  private async keepTrying(stopped: AbortSignal): Promise<void> {
+    const { env, slot, tokens } = this.setup;
+    let failures = 0;
+    while (!stopped.aborted) {
+      // Secure storage that fails to answer has not lost the token.
+      const token = await tokens.get().catch(() => undefined);
+      if (stopped.aborted) return;
+      if (token === null) return this.show({ state: 'disconnected', reason: 'pair_again' });
+
+      const { error, wasConnected } = token
+        ? await this.connect(token, stopped)
+        : { error: null, wasConnected: false };
+      if (stopped.aborted) return;
+      failures = wasConnected ? 1 : failures + 1;
+      const reason = await this.diagnose(error, token, stopped);
+      if (stopped.aborted) return;
+      this.show({ state: reason === 'pair_again' ? 'disconnected' : 'reconnecting', reason });
+      if (token && !wasConnected && reason !== 'busy') {
+        void this.relocator
+          .look(slot.get().profile, token)
+          .then((address) => address && this.moveTo(address));
+      }
+      await sleep(env.clock, backoffMs(failures), stopped);
+    }
+  }
+
+  /** Settles when the attempt has failed, or the connection that it made has dropped. */
+  private connect(token: string, stopped: AbortSignal): Promise<{ error: unknown; wasConnected: boolean }> {
+    const { env, slot, notebook, onConnect } = this.setup;
+    const requests = new AbortController();
+    let connection: Connection | undefined;
+    let listener: ((status: RobotStatus) => void) | undefined;
+
+    return new Promise((resolve) => {
+      const end = (error: unknown): void => {
+        stopped.removeEventListener('abort', end);
+        if (listener && this.connection === connection) {
+          this.connection = null;
+          this.show({ state: 'reconnecting', reason: this.troubleOf(error) });
+          void slot.save('sighting', slot.get().sighting);
+        }
+        void (connection?.close() ?? Promise.resolve()).then(() => requests.abort());
+        resolve({ error, wasConnected: listener !== undefined });
+      };
+      stopped.addEventListener('abort', end);
+
+      const onStatus = (status: RobotStatus): void => {
+        const unseenForMs = env.clock.now() - (slot.get().sighting?.at ?? -Infinity);
+        this.noteSighting(status);
+        if (!listener) {
+          this.connection = connection!;
+          this.show({ state: 'connected', reason: null });
+          this.relocator.reset();
+          listener = onConnect(connection!, unseenForMs);
+        }
+        listener(status);
+      };
+      const latest = (): RobotStatus => slot.get().sighting!.status;
+
+      const follow = async (): Promise<void> => {
+        const http = this.httpUntil(requests.signal);
+        const { client, identity } = await openClient(env, slot.get().profile, { http, token, notebook });
+        const status = await client.getStatus();
+        if (stopped.aborted) return;
+        const { model, firmwareVersion } = identity;
+        this.updateProfile({ model, firmwareVersion, capabilities: client.capabilities });
+        connection = new Connection(env, client, {
+          onStatus,
+          onAlive: () => this.noteSighting(latest()),
+          onDrop: end,
+        });
+        connection.take(status);
+        await (this.pace === 'live'
+          ? followStatus(connection, env.clock, latest)
+          : pollOccasionally(connection, env.clock));
+      };
+      follow().catch(end);
+    });
+  }
+
+  /** A refusal costs the token only once the robot has shown, with no token, that it is ours. */
+  private async diagnose(
+    error: unknown,
+    token: string | undefined,
+    stopped: AbortSignal,
+  ): Promise<LinkTrouble> {
+    if (!token || failureOf(error).kind !== 'unauthorized') return this.troubleOf(error);
+    try {
+      await confirmIdentity(this.setup.slot.get().profile, this.httpUntil(stopped));
+      await this.setup.tokens.clearIfStill(token);
+      return 'pair_again';
+    } catch (doubt) {
+      return failureOf(doubt).kind === 'unauthorized' ? 'pair_again' : this.troubleOf(doubt);
+    }
+  }
+
+  private troubleOf(error: unknown): LinkTrouble {
+    switch (failureOf(error).kind) {
+      case 'no_answer':
+      case 'unauthorized':
+        return this.setup.isOnWifi() ? 'no_answer' : 'no_wifi';
+      case 'other_device':
+        return 'moved';
+      case 'busy':
+        return 'busy';
+      default:
+        return 'bad_answer';
+    }
+  }
+
+  private noteSighting(status: RobotStatus): void {
+    const { slot, env } = this.setup;
+    const before = slot.get().sighting?.status;
+    const sighting = { status, at: env.clock.now() };
+    const turned = before?.state !== status.state || before.errorCode !== status.errorCode;
+    if (!turned && sighting.at - this.sightingSavedAt < SIGHTING_SAVE_INTERVAL_MS)
+      return slot.set({ sighting });
+    this.sightingSavedAt = sighting.at;
+    void slot.save('sighting', sighting);
+  }
+
+  private updateProfile(change: Partial<Profile>): void {
+    const { profile } = this.setup.slot.get();
+    const next = { ...profile, ...change };
+    if (!dequal(next, profile)) void this.setup.slot.save('profile', next);
+  }
+
+  private httpUntil(signal: AbortSignal): Http {
+    return createHttp({ ...this.setup.env, address: this.setup.slot.get().profile.address, signal });
+  }
+
+  private show(link: LinkState): void {
+    if (!dequal(link, this.setup.slot.get().link)) this.setup.slot.set({ link });
+  }
+}

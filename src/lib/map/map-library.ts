@@ -1,0 +1,121 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { RobotSlot } from '@/lib/household/robot-state';
+import type { FloorMap, RunCoverage } from '@/lib/robot/model';
+import type { Database } from '@/lib/storage/database';
+import { robotKey } from '@/lib/storage/keys';
+import type { MapIndex } from '@/lib/storage/record-schemas';
+import { storedCoverageSchema, storedMapSchema, toStoredCoverage, toStoredMap } from './stored-forms';
+
+export interface StoredQuery<Value> {
+  queryKey: [string];
+  /** Null where nothing is stored. */
+  queryFn(): Promise<Value | null>;
+}
+
+/** One robot's maps and coverage: stored once each, and cached under their storage keys for the screens. */
+export class MapLibrary {
+  private closed = false;
+
+  constructor(
+    private readonly database: Database,
+    private readonly queries: QueryClient,
+    private readonly slot: RobotSlot,
+  ) {}
+
+  mapQuery(mapId: string): StoredQuery<FloorMap> {
+    const key = this.mapKey(mapId);
+    return { queryKey: [key], queryFn: () => this.database.read(key, storedMapSchema) };
+  }
+
+  coverageQuery(runId: string): StoredQuery<RunCoverage> {
+    const key = this.coverageKey(runId);
+    return { queryKey: [key], queryFn: () => this.database.read(key, storedCoverageSchema) };
+  }
+
+  hasMap(mapId: string): boolean {
+    return this.database.has(this.mapKey(mapId));
+  }
+
+  hasCoverage(runId: string): boolean {
+    return this.database.has(this.coverageKey(runId));
+  }
+
+  /** For the screen, ahead of the slower write. */
+  showMap(map: FloorMap): void {
+    this.queries.setQueryData([this.mapKey(map.id)], map);
+  }
+
+  showCoverage(runId: string, coverage: RunCoverage): void {
+    this.queries.setQueryData([this.coverageKey(runId)], coverage);
+  }
+
+  isCoverageShown(runId: string): boolean {
+    return this.queries.getQueryState([this.coverageKey(runId)]) !== undefined;
+  }
+
+  async storeMap(map: FloorMap): Promise<boolean> {
+    return !this.closed && this.database.write(this.mapKey(map.id), () => toStoredMap(map));
+  }
+
+  async storeCoverage(runId: string, coverage: RunCoverage): Promise<boolean> {
+    return !this.closed && this.database.write(this.coverageKey(runId), () => toStoredCoverage(coverage));
+  }
+
+  /** Stores the index, and deletes what it no longer names: a dropped run takes its coverage along. */
+  async tidy(): Promise<void> {
+    const { maps, history, sighting } = this.slot.get();
+    const runIds = new Set([sighting?.status.latestRunId, ...history.runs.map(({ id }) => id)]);
+    const index = { ...maps, runs: maps.runs.filter(({ runId }) => runIds.has(runId)) };
+    await this.slot.save('maps', index.runs.length < maps.runs.length ? index : maps);
+    if (!this.closed) await Promise.all(this.forgetUnnamed().map((key) => this.database.remove(key)));
+  }
+
+  /** The oldest run whose coverage could be given up to make room. The latest one's never is. */
+  get oldestSpare(): { runId: string; startedAt: number } | null {
+    const { maps, history } = this.slot.get();
+    const stored = new Set(
+      maps.runs
+        .filter(({ runId, mapId }) => mapId !== null && this.hasCoverage(runId))
+        .map(({ runId }) => runId),
+    );
+    const run = history.runs.slice(0, -1).find(({ id }) => stored.has(id));
+    return run ? { runId: run.id, startedAt: run.startedAt ?? 0 } : null;
+  }
+
+  /** Gives up a run's coverage for good, and names the keys that are now free to delete. */
+  surrender(runId: string): string[] {
+    const { maps } = this.slot.get();
+    const runs = maps.runs.map((run) => (run.runId === runId ? { runId, mapId: null, final: true } : run));
+    void this.slot.save('maps', { ...maps, runs });
+    return this.forgetUnnamed();
+  }
+
+  close(): void {
+    this.closed = true;
+    const prefix = robotKey(this.slot.id, '');
+    this.queries.removeQueries({ predicate: ({ queryKey }) => String(queryKey[0]).startsWith(prefix) });
+  }
+
+  private forgetUnnamed(): string[] {
+    const named = this.keysNamedBy(this.slot.get().maps);
+    const stored = [this.mapKey(''), this.coverageKey('')].flatMap((prefix) => this.database.keys(prefix));
+    const unnamed = stored.filter((key) => !named.has(key.replace(/\.damaged$/, '')));
+    for (const key of unnamed) this.queries.removeQueries({ queryKey: [key], type: 'inactive' });
+    return unnamed;
+  }
+
+  private keysNamedBy({ currentMapId, runs }: MapIndex): Set<string> {
+    const ofRuns = runs.flatMap(({ runId, mapId }) =>
+      mapId === null ? [] : [this.coverageKey(runId), this.mapKey(mapId)],
+    );
+    return new Set(currentMapId === null ? ofRuns : [...ofRuns, this.mapKey(currentMapId)]);
+  }
+
+  private mapKey(mapId: string): string {
+    return robotKey(this.slot.id, `map/${mapId}`);
+  }
+
+  private coverageKey(runId: string): string {
+    return robotKey(this.slot.id, `coverage/${runId}`);
+  }
+}

@@ -1,0 +1,191 @@
+import type { RobotSlot } from '@/lib/household/robot-state';
+import { Chore } from '@/lib/link/chore';
+import type { Connection } from '@/lib/link/connection';
+import { isCleaning } from '@/lib/robot/command-rules';
+import { failedAs, RobotError } from '@/lib/robot/errors';
+import type { FloorMap, RobotStatus } from '@/lib/robot/model';
+import type { MapIndex } from '@/lib/storage/record-schemas';
+import { SECOND_MS, sleep, type Clock } from '@/lib/util/clock';
+import { coverageByteLength } from './grid';
+import type { MapLibrary } from './map-library';
+
+const REFRESH_MS = 10 * SECOND_MS;
+/** Compressing a large map takes several frames, so it waits until the map is drawn. */
+const DRAWING_TIME_MS = 250;
+
+export interface MapSyncSetup {
+  clock: Clock;
+  slot: RobotSlot;
+  connection: Connection;
+  library: MapLibrary;
+  /** Only the active robot's map is refreshed during a run. */
+  isLive: boolean;
+}
+
+/** Fetches the map and each run's coverage, so that both can be read offline. */
+export class MapSync {
+  private readonly chore: Chore;
+  private turningPoint = '';
+  private surveyDue = true;
+  private lastMap: FloorMap | null = null;
+  /** Each older run gets one answer a connection, so that a bad one cannot hold up the rest. */
+  private readonly triedRunIds = new Set<string>();
+
+  constructor(private readonly setup: MapSyncSetup) {
+    const { connection, clock, slot, isLive } = setup;
+    this.chore = new Chore(
+      connection,
+      clock,
+      () => this.sync(),
+      (mapProblem) => slot.set({ mapProblem }),
+    );
+    if (isLive) void this.refreshWhileMoving();
+  }
+
+  onStatus({ state, run, latestRunId, mapId }: RobotStatus): void {
+    // A map that grows during a run waits for the next refresh, and a surveyed one is already here.
+    const announcedMap =
+      this.setup.connection.client.surveyMap || (run && this.index.currentMapId) ? null : mapId;
+    const turningPoint = JSON.stringify([state, run?.id, latestRunId, announcedMap]);
+    if (turningPoint !== this.turningPoint) this.refresh();
+    this.turningPoint = turningPoint;
+  }
+
+  onHistorySynced(): void {
+    if (this.runsWanted().length > 0 || this.index.runs.length > this.setup.slot.get().history.runs.length)
+      this.chore.request();
+  }
+
+  private refresh(): void {
+    this.surveyDue = true;
+    this.chore.request();
+  }
+
+  private get index(): MapIndex {
+    return this.setup.slot.get().maps;
+  }
+
+  private get status(): RobotStatus {
+    return this.setup.slot.get().sighting!.status;
+  }
+
+  private async refreshWhileMoving(): Promise<void> {
+    const { clock, connection } = this.setup;
+    while (!connection.signal.aborted) {
+      await sleep(clock, REFRESH_MS, connection.signal);
+      if (isCleaning(this.status) || (this.status.state === 'returning' && connection.client.surveyMap))
+        this.refresh();
+    }
+  }
+
+  private async sync(): Promise<void> {
+    // A command's answer is drawn before its map is asked for.
+    await sleep(this.setup.clock, DRAWING_TIME_MS, this.setup.connection.signal);
+    try {
+      // The newest run first, and a refresh never waits for a long backlog.
+      for (let [runId] = this.runsWanted(); this.surveyDue || runId; [runId] = this.runsWanted()) {
+        if (this.setup.connection.signal.aborted) return;
+        await (this.surveyDue ? this.survey() : this.fetchOlderRun(runId));
+      }
+    } finally {
+      await this.setup.library.tidy();
+    }
+  }
+
+  private async survey(): Promise<void> {
+    const { connection, library, slot, clock } = this.setup;
+    const { client } = connection;
+    this.surveyDue = false;
+    try {
+      const mapId = client.surveyMap ? await client.surveyMap() : this.status.mapId;
+      const map = mapId === null || library.hasMap(mapId) ? null : await this.fetchMap(mapId);
+      if (map) library.showMap(map);
+      if (mapId !== null && mapId !== this.index.currentMapId)
+        slot.set({ maps: { ...this.index, currentMapId: mapId } });
+      // The survey is where such a robot's position comes from.
+      if (client.surveyMap && mapId !== null) void connection.read();
+      try {
+        const { latestRunId } = this.status;
+        if (latestRunId !== null && !this.isSettled(latestRunId)) await this.fetchCoverage(latestRunId, true);
+      } finally {
+        if (map && !library.hasMap(map.id))
+          await sleep(clock, DRAWING_TIME_MS).then(() => library.storeMap(map));
+      }
+    } catch (error) {
+      this.surveyDue = true;
+      throw error;
+    }
+  }
+
+  private async fetchOlderRun(runId: string): Promise<void> {
+    this.triedRunIds.add(runId);
+    try {
+      await this.fetchCoverage(runId, false);
+    } catch (error) {
+      if (failedAs(error, 'bad_answer', 'too_large')) return;
+      this.triedRunIds.delete(runId);
+      throw error;
+    }
+  }
+
+  private async fetchCoverage(runId: string, isLatest: boolean): Promise<void> {
+    const { connection, library, clock } = this.setup;
+    const final = this.status.run?.id !== runId;
+    try {
+      const coverage = await connection.client.getCoverage(runId);
+      const { mapId } = coverage;
+      const map = await this.mapFor(mapId);
+      if (coverage.bits.length !== coverageByteLength(map)) throw new RobotError('bad_answer');
+      if (isLatest) library.showMap(map);
+      if (isLatest || library.isCoverageShown(runId)) library.showCoverage(runId, coverage);
+      // Final only once it is stored: until then the last refresh's coverage is what a restart would find.
+      this.record(runId, mapId, false);
+      if (isLatest) await sleep(clock, DRAWING_TIME_MS);
+      const stored =
+        (library.hasMap(mapId) || (await library.storeMap(map))) &&
+        (await library.storeCoverage(runId, coverage));
+      if (stored && final) this.record(runId, mapId, true);
+    } catch (error) {
+      if (!failedAs(error, 'not_found')) throw error;
+      const earlier = library.hasCoverage(runId)
+        ? this.index.runs.find((run) => run.runId === runId)
+        : undefined;
+      if (final) this.record(runId, earlier?.mapId ?? null, true);
+    }
+  }
+
+  private async mapFor(mapId: string): Promise<FloorMap> {
+    if (this.lastMap?.id !== mapId) this.lastMap = await this.setup.library.mapQuery(mapId).queryFn();
+    return this.fetchMap(mapId);
+  }
+
+  private async fetchMap(mapId: string): Promise<FloorMap> {
+    if (this.lastMap?.id !== mapId) this.lastMap = await this.setup.connection.client.getMap(mapId);
+    return this.lastMap;
+  }
+
+  private record(runId: string, mapId: string | null, final: boolean): void {
+    const runs = [...this.index.runs.filter((run) => run.runId !== runId), { runId, mapId, final }];
+    this.setup.slot.set({ maps: { ...this.index, runs } });
+  }
+
+  private isSettled(runId: string): boolean {
+    const { library } = this.setup;
+    const { final, mapId } = this.index.runs.find((run) => run.runId === runId) ?? {
+      final: false,
+      mapId: null,
+    };
+    return final && (mapId === null || (library.hasCoverage(runId) && library.hasMap(mapId)));
+  }
+
+  /** Finished runs whose coverage is not all here, newest first. */
+  private runsWanted(): string[] {
+    const { latestRunId } = this.status;
+    const isWanted = (id: string): boolean =>
+      id !== latestRunId && !this.triedRunIds.has(id) && !this.isSettled(id);
+    return this.setup.slot
+      .get()
+      .history.runs.flatMap(({ id, result }) => (result !== 'running' && isWanted(id) ? id : []))
+      .reverse();
+  }
+}

@@ -1,0 +1,37 @@
+import { isFaultKind, severityOf, severityRank, UNNAMED_FAULT, type Severity } from '@/lib/robot/faults';
+import type { RobotEvent } from '@/lib/robot/model';
+import type { Episode, EventRow } from '@/lib/storage/record-schemas';
+import { SECOND_MS } from '@/lib/util/clock';
+
+/** A fault that comes back this soon is the same trouble. */
+const RELAPSE_WINDOW_MS = 60 * SECOND_MS;
+
+export type EpisodeRow = EventRow & { code: string; episode: Episode };
+
+export function isEpisode(row: EventRow): row is EpisodeRow {
+  return row.episode !== null && row.code !== null;
+}
+
+export function isProblem(row: EventRow): row is EpisodeRow {
+  return isEpisode(row) && isWorthTelling(row.episode.severity);
+}
+
+export function isWorthTelling(severity: Severity): boolean {
+  return severityRank(severity) >= severityRank('notice');
+}
+
+/** The fault that a log event raises, if it raises one. */
+export function faultRaisedBy({ type, code }: RobotEvent): { code: string; severity: Severity } | null {
+  const implied = { stuck: 'stuck', low_battery: 'battery_low', error: UNNAMED_FAULT }[type as string];
+  const raised = implied ? (code ?? implied) : type === 'message' && isFaultKind(code) ? code : null;
+  return raised === null ? null : { code: raised, severity: severityOf(raised, true) };
+}
+
+export function isRelapse({ episode }: EpisodeRow, raisedAt: number | null): boolean {
+  if (raisedAt === null || episode.clearedAt === null) return false;
+  return raisedAt >= episode.clearedAt && raisedAt - episode.clearedAt <= RELAPSE_WINDOW_MS;
+}
+
+export function openEpisodeOf(events: EventRow[], code: string): EpisodeRow | undefined {
+  return events.findLast((row): row is EpisodeRow => isEpisode(row) && row.episode.open && row.code === code);
+}

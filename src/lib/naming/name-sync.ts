@@ -1,0 +1,77 @@
+import type { Environment } from '@/lib/household/environment';
+import type { RobotSlot } from '@/lib/household/robot-state';
+import { Chore } from '@/lib/link/chore';
+import type { Connection } from '@/lib/link/connection';
+import { failedAs, RobotError } from '@/lib/robot/errors';
+import type { RobotStatus } from '@/lib/robot/model';
+import { usableName } from '@/lib/robot/name';
+import type { Profile } from '@/lib/storage/record-schemas';
+
+/**
+ * Keeps one name for the household. A name is sent only because a user saved it here, never because
+ * the robot's differs, so two phones cannot rename back and forth.
+ */
+export class NameSync {
+  private readonly chore: Chore;
+
+  constructor(
+    private readonly env: Pick<Environment, 'clock' | 'announce'>,
+    private readonly slot: RobotSlot,
+    private readonly connection: Connection,
+  ) {
+    this.chore = new Chore(connection, env.clock, () =>
+      this.profile.nameState === 'unsent' ? this.send() : this.adopt(),
+    );
+    this.chore.request();
+  }
+
+  onStatus({ name }: RobotStatus): void {
+    if (name !== this.profile.nameLastRead) this.chore.request();
+  }
+
+  onRename(): void {
+    this.chore.hurry();
+  }
+
+  private get profile(): Profile {
+    return this.slot.get().profile;
+  }
+
+  private async send(): Promise<void> {
+    const { client } = this.connection;
+    const { name } = this.profile;
+    const refused = (error: unknown): null => {
+      if (!failedAs(error, 'refused', 'not_found')) throw error;
+      return null;
+    };
+    const stored = client.capabilities.holdsName ? await client.setName(name).catch(refused) : null;
+    // After a refusal, the name that the robot keeps is not news from another phone.
+    const nameLastRead = stored ?? this.slot.get().sighting!.status.name;
+    const outcome = stored === name ? 'shared' : 'phone_only';
+    await this.update({ nameLastRead, nameState: this.profile.name === name ? outcome : 'unsent' });
+  }
+
+  private async adopt(): Promise<void> {
+    if (this.slot.get().sighting!.status.name === this.profile.nameLastRead) return;
+    // The status at hand may be older than this phone's own rename.
+    const status = await this.connection.readAnew();
+    if (!status) throw new RobotError('busy');
+    const { name: formerName, nameState, nameLastRead } = this.profile;
+    if (nameState === 'unsent' || status.name === nameLastRead) return;
+
+    const name = usableName(status.name);
+    const stateWithoutIt = nameState === 'shared' ? 'phone_only' : nameState;
+    await this.update({
+      nameLastRead: status.name,
+      name: name ?? formerName,
+      nameState: name ? 'shared' : stateWithoutIt,
+    });
+    if (name && name !== formerName && nameState !== 'unchosen') {
+      this.env.announce({ kind: 'renamed', robotId: this.slot.id, formerName });
+    }
+  }
+
+  private update(change: Partial<Profile>): Promise<boolean> {
+    return this.slot.save('profile', { ...this.profile, ...change });
+  }
+}

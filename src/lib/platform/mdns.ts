@@ -1,0 +1,35 @@
+import type { Announcer } from '@/lib/household/environment';
+import { sleep, systemClock } from '@/lib/util/clock';
+
+const BROWSE_MS = 3000;
+
+// The library runs one search a service, and reports each device once, so callers take turns.
+let lastBrowse: Promise<unknown> = Promise.resolve();
+
+export function browseMdns(serviceNames: string[], signal: AbortSignal): Promise<Announcer[]> {
+  const browsing = lastBrowse.then(() => (signal.aborted ? [] : browse(serviceNames, signal)));
+  lastBrowse = browsing.catch(() => {});
+  return browsing;
+}
+
+async function browse(serviceNames: string[], signal: AbortSignal): Promise<Announcer[]> {
+  // It touches its native module on import.
+  const discovery = await import('@inthepocket/react-native-service-discovery');
+  const found: Announcer[] = [];
+  const subscription = discovery.addEventListener(
+    'serviceFound',
+    ({ name: instanceName, type, addresses, hostName, port, txt }) => {
+      const name = serviceNames.find((candidate) => type.includes(`_${candidate}.`));
+      const host = addresses.find((address) => !address.includes(':')) ?? hostName;
+      if (name) found.push({ address: `${host}:${port}`, service: { name, instanceName, txt } });
+    },
+  );
+  try {
+    await Promise.all(serviceNames.map((name) => discovery.startSearch(name)));
+    await sleep(systemClock, BROWSE_MS, signal);
+    return found;
+  } finally {
+    subscription.remove();
+    await Promise.allSettled(serviceNames.map((name) => discovery.stopSearch(name)));
+  }
+}

@@ -1,0 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
+export function speak(sentence: string): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions(sentence, { queue: true });
+}

@@ -1,0 +1,61 @@
+import { dequal } from 'dequal';
+import type { Failure } from '@/lib/robot/errors';
+import type { Schedule, ScheduleEntry } from '@/lib/robot/model';
+import type { ScheduleCopy, ScheduleEdit } from '@/lib/storage/record-schemas';
+import { breachBySaving, type RuleBreach } from './rules';
+
+/** Sent, with no answer, and the schedule has changed since: sending it again might undo another phone's work. */
+const UNCONFIRMED: Failure = { kind: 'no_answer', code: null, text: '' };
+
+/** Takes in the robot's current schedule. Edits that it shows are done; where both changed an entry, it wins. */
+export function rebase(copy: ScheduleCopy, onRobot: Schedule): ScheduleCopy {
+  const knownIds = new Set([...(copy.onRobot?.entries ?? []), ...copy.edits].map(({ id }) => id));
+  const newcomers = onRobot.entries.filter(({ id }) => !knownIds.has(id));
+  const notices = [...copy.notices];
+
+  const edits = copy.edits.flatMap((edit): ScheduleEdit[] => {
+    const { id, base, next, sent } = edit;
+    const theirs = onRobot.entries.find((entry) => entry.id === id) ?? null;
+    if (dequal(theirs, next)) return [];
+    const twin = !base && !theirs ? newcomers.findIndex((entry) => dequal({ ...entry, id }, next)) : -1;
+    if (twin >= 0) {
+      newcomers.splice(twin, 1);
+      return [];
+    }
+    if (sent && dequal(theirs, sent.entry)) return [{ ...edit, base: theirs, sent: null }];
+    if (dequal(theirs, base)) {
+      const mayHaveBeenUndone = sent !== null && sent.overVersion !== onRobot.version;
+      return [{ ...edit, sent: null, failure: edit.failure ?? (mayHaveBeenUndone ? UNCONFIRMED : null) }];
+    }
+    notices.push({ kind: 'overruled', entry: (next ?? base ?? theirs)! });
+    return [];
+  });
+  return { onRobot, edits, notices };
+}
+
+export interface Proposal {
+  entries: ScheduleEntry[];
+  /** The ids of the edits that `entries` carries. */
+  carried: string[];
+  /** Edits that break a rule on the robot's current schedule. Each fails alone. */
+  broken: Map<string, RuleBreach>;
+}
+
+export function propose(onRobot: ScheduleEntry[], edits: ScheduleEdit[]): Proposal {
+  const broken = new Map<string, RuleBreach>();
+  for (;;) {
+    const carried = edits.filter(({ id }) => !broken.has(id));
+    const entries = new Map(onRobot.map((entry) => [entry.id, entry]));
+    for (const { id, next } of carried) {
+      if (next) entries.set(id, next);
+      else entries.delete(id);
+    }
+    const result = [...entries.values()];
+    const breachOf = ({ id, base, next }: ScheduleEdit): RuleBreach | null =>
+      next && breachBySaving(next, base ? result : result.filter((entry) => entry.id !== id));
+    // The latest edit gives way first.
+    const offender = carried.findLast(breachOf);
+    if (!offender) return { entries: result, carried: carried.map(({ id }) => id), broken };
+    broken.set(offender.id, breachOf(offender)!);
+  }
+}
