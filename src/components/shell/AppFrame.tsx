@@ -1,0 +1,38 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { layout } from '@/components/ui/Layout';
+import { notifier } from '@/lib/platform/notifications';
+import { openAlert } from '@/store/alerts';
+import { useHousehold, useHouseholdState } from '@/store/household';
+import { STARTUP_TEXT } from '@/text/failures';
+import { words } from '@/text/words';
+import { usePalette } from '@/theme/palette';
+
+/** Shows the screens once the stored data is read, or says why it cannot be. */
+export function AppFrame(): ReactElement {
+  const household = useHousehold();
+  const phase = useHouseholdState((state) => state.phase);
+  const backgroundColor = usePalette().page;
+  useEffect(
+    () => (phase === 'ready' ? notifier.onTap((data) => openAlert(household, data)) : undefined),
+    [household, phase],
+  );
+  return (
+    <View style={[layout.fill, { backgroundColor }]}>
+      <StatusBar style="auto" />
+      {phase === 'ready' && (
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+      )}
+      {(phase === 'newer_format' || phase === 'unreadable') && (
+        <EmptyState icon={HardDrive} {...STARTUP_TEXT[phase]}>
+          {phase === 'unreadable' && <Button label={words.retry} onPress={() => void household.load()} />}
+        </EmptyState>
+      )}
+    </View>
+  );
+}

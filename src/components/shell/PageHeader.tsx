@@ -1,0 +1,47 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { words } from '@/text/words';
+import { size, space } from '@/theme/metrics';
+
+interface Props {
+  title: string;
+  /** One mono line, such as the robot's name. */
+  subtitle?: string;
+  onBack?: () => void;
+  /** Actions, at the end. */
+  children?: ReactNode;
+}
+
+export function PageHeader({ title, subtitle, onBack, children }: Props): ReactElement {
+  return (
+    <Row gap={space.xs} wrap style={[styles.header, onBack && styles.withBack]}>
+      {onBack && <IconButton icon={ChevronLeft} label={words.back} onPress={onBack} />}
+      <Column style={styles.titles}>
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="mono" ink="secondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: size.header,
+    paddingHorizontal: space.page,
+    paddingVertical: space.sm,
+    alignContent: 'center',
+  },
+  withBack: { paddingLeft: space.xs },
+  titles: { flexGrow: 1, flexBasis: 160 },
+});

@@ -1,0 +1,88 @@
+import type { Tabs } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import House from 'lucide-react-native/icons/house';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { CountBadge } from '@/components/ui/Marks';
+import { Touch } from '@/components/ui/Touch';
+import { hasUnseenFault, unseenCount } from '@/lib/history/seen';
+import { activeRobotOf } from '@/lib/household/household';
+import { useHouseholdState } from '@/store/household';
+import { historyText } from '@/text/history';
+import { words } from '@/text/words';
+import { radius, size, space } from '@/theme/metrics';
+import { usePalette } from '@/theme/palette';
+import { useLargeText } from '@/theme/typography';
+
+type Props = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
+
+const ICONS = { index: House, map: MapIcon, schedule: CalendarDays, history: List };
+const TAB_NAMES = Object.keys(ICONS) as (keyof typeof ICONS)[];
+
+export function TabBar({ state, navigation, insets }: Props): ReactElement {
+  const { card, outline, blue } = usePalette();
+  const largeText = useLargeText();
+  const history = useHouseholdState((household) => activeRobotOf(household)?.history);
+  const unseen = history ? unseenCount(history) : 0;
+  return (
+    <View style={[styles.bar, { backgroundColor: card, borderColor: outline, paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TAB_NAMES.map((name) => {
+          const selected = state.routes[state.index].name === name;
+          const hasBadge = name === 'history' && unseen > 0;
+          const ink = selected ? 'blue' : 'secondary';
+          return (
+            <Touch
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              aria-label={hasBadge ? historyText.unseenTab(words.tabs[name], unseen) : words.tabs[name]}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, selected && { backgroundColor: blue.wash, borderColor: blue.border }]}
+            >
+              {/* Four labels at twice the size do not fit a phone, so the icons grow in their place. */}
+              <Icon glyph={ICONS[name]} ink={ink} size={largeText ? 30 : 20} />
+              {!largeText && (
+                <AppText variant="label" ink={ink} numberOfLines={1}>
+                  {words.tabs[name]}
+                </AppText>
+              )}
+              {hasBadge && (
+                <View style={styles.badge}>
+                  <CountBadge count={unseen} urgent={hasUnseenFault(history!)} />
+                </View>
+              )}
+            </Touch>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  tabs: {
+    flexDirection: 'row',
+    gap: space.xs,
+    padding: 6,
+    width: '100%',
+    maxWidth: size.pageWidth,
+    alignSelf: 'center',
+  },
+  tab: {
+    flex: 1,
+    minHeight: size.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.md,
+  },
+  badge: { position: 'absolute', top: 0, left: '56%' },
+});

@@ -1,0 +1,58 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { Button } from '@/components/ui/Button';
+import { Strip } from '@/components/ui/Strip';
+import { useHouseholdState } from '@/store/household';
+import { dismissToast, useToasts, type ShownToast } from '@/store/toasts';
+import { messageText } from '@/text/messages';
+import { radius, space } from '@/theme/metrics';
+import { usePalette } from '@/theme/palette';
+import { useLargeText } from '@/theme/typography';
+
+const SHORT_SCREEN_HEIGHT = 700;
+
+export function ToastStack(): ReactElement | null {
+  const toasts = useToasts();
+  const focused = useIsFocused();
+  const largeText = useLargeText();
+  const cramped = useWindowDimensions().height < SHORT_SCREEN_HEIGHT || largeText;
+  if (!focused || toasts.length === 0) return null;
+  return (
+    <View style={styles.stack}>
+      {toasts.slice(cramped ? -1 : 0).map((toast) => (
+        <ToastStrip key={toast.id} toast={toast} brief={largeText} />
+      ))}
+    </View>
+  );
+}
+
+function ToastStrip({ toast, brief }: { toast: ShownToast; brief: boolean }): ReactElement | null {
+  const { card } = usePalette();
+  const content = useHouseholdState(useShallow(() => toast.content()));
+  if (!content) return null;
+  const { onPress, action } = toast;
+  const closing = (then?: () => void) => () => {
+    dismissToast(toast.id);
+    then?.();
+  };
+  return (
+    <View style={[styles.backing, { backgroundColor: card }]}>
+      <Strip
+        testID="toast"
+        tone={content.tone}
+        title={messageText.repeated(content.title, toast.count)}
+        detail={brief ? null : content.detail}
+        onPress={onPress && closing(onPress)}
+        accessory={action && <Button look="quiet" label={action.label} onPress={closing(action.run)} />}
+        onDismiss={action ? undefined : closing()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.xs, paddingHorizontal: space.page, paddingVertical: space.xs },
+  backing: { borderRadius: radius.md },
+});

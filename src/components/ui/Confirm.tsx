@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { words } from '@/text/words';
+import { space } from '@/theme/metrics';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconWell } from './Card';
+import { Column, layout, Row } from './Layout';
+import { Overlay } from './Overlay';
+
+interface Props {
+  icon: LucideIcon;
+  question: string;
+  consequence: string;
+  /** Names the action. */
+  confirmLabel: string;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+export function Confirm({
+  icon,
+  question,
+  consequence,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+}: Props): ReactElement {
+  return (
+    <Overlay label={question} anchor="center" onClose={onCancel}>
+      <Column gap={space.sm} style={styles.text}>
+        <Row style={styles.medallion}>
+          <IconWell icon={icon} tone="red" large />
+        </Row>
+        <AppText variant="dialog" role="heading" centered>
+          {question}
+        </AppText>
+        <AppText ink="secondary" centered>
+          {consequence}
+        </AppText>
+      </Column>
+      <Row wrap>
+        <Button label={words.cancel} onPress={onCancel} style={layout.share} />
+        <Button label={confirmLabel} look="danger" onPress={onConfirm} style={layout.share} />
+      </Row>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { paddingVertical: space.sm },
+  medallion: { justifyContent: 'center' },
+});

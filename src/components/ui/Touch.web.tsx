@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { useReducedMotion } from './motion';
+import { PRESS, touchStyles, type TouchProps } from './touch-style';
+
+/** A browser has no native animation driver, so the press is a CSS transition. */
+export function Touch({ style, role = 'button', ...props }: TouchProps): ReactElement {
+  const down = useReducedMotion() ? styles.dimmed : styles.shrunk;
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      style={({ pressed }) => [
+        touchStyles.target,
+        styles.rest,
+        style,
+        pressed && down,
+        props.disabled && touchStyles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  rest: { transitionProperty: 'transform', transitionDuration: `${PRESS.outMs}ms` } as ViewStyle,
+  shrunk: { transform: [{ scale: PRESS.scale }], transitionDuration: `${PRESS.inMs}ms` } as ViewStyle,
+  dimmed: { opacity: PRESS.opacity },
+});

@@ -1,0 +1,18 @@
+import { router, type Href } from 'expo-router';
+import type { Place } from '@/lib/robot/model';
+
+/** A page opened by a link or a reload has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Goes to a tab from anywhere, closing the pages on top of it. */
+export function openTab(tab: Href): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(tab);
+}
+
+export function openPlaceOnMap({ mapId, x, y }: Place, runId: string | null): void {
+  openTab({ pathname: '/map', params: { mapId, x, y, runId: runId ?? '' } });
+}

@@ -1,0 +1,46 @@
+import { createContext, use, type ReactNode } from 'react';
+import type { RobotSession } from '@/lib/household/robot-session';
+import type { RobotState } from '@/lib/household/robot-state';
+import { shownName } from '@/text/naming';
+import { useActiveRobotId, useHousehold, useHouseholdState } from './household';
+
+const SessionContext = createContext<RobotSession | null>(null);
+
+interface Props {
+  /** The active robot unless given. */
+  robotId?: string;
+  /** Shown where there is no such robot. */
+  otherwise?: ReactNode;
+  children: ReactNode;
+}
+
+/** Says which robot the components inside are about. They start afresh when that changes. */
+export function RobotScope({ robotId, otherwise = null, children }: Props): ReactNode {
+  const household = useHousehold();
+  const activeId = useActiveRobotId();
+  const session = useHouseholdState(() => household.session(robotId ?? activeId ?? ''));
+  if (!session) return otherwise;
+  return (
+    <SessionContext key={session.slot.id} value={session}>
+      {children}
+    </SessionContext>
+  );
+}
+
+export function useSession(): RobotSession {
+  return use(SessionContext)!;
+}
+
+/** `select` must give a value that stays the same while nothing it reads has changed. */
+export function useRobot<Value>(select: (robot: RobotState) => Value): Value {
+  const { slot } = useSession();
+  return useHouseholdState(() => select(slot.get()));
+}
+
+export function useRobotName(): string {
+  return useRobot(({ profile }) => shownName(profile));
+}
+
+export function useIsConnected(): boolean {
+  return useRobot(({ link }) => link.state === 'connected');
+}

@@ -1,0 +1,66 @@
+import type { Failure } from '@/lib/robot/errors';
+import { isFaultKind } from '@/lib/robot/faults';
+import { MAX_SCHEDULE_ENTRIES } from '@/lib/schedule/rules';
+import type { StorageProblem } from '@/lib/storage/database';
+import { faultTitle } from './faults';
+
+export const BATTERY_TOO_LOW = 'Battery too low to start';
+
+export const REFUSAL_TEXT = {
+  battery_low: BATTERY_TOO_LOW,
+  map_changed: 'The map has changed. Choose the spot again.',
+  schedule_full: `A robot can hold ${MAX_SCHEDULE_ENTRIES} entries. Delete one to add another.`,
+  schedule_duplicate: 'Already scheduled',
+} as const;
+
+function refusalText({ code, text }: Failure): string {
+  if (code && Object.hasOwn(REFUSAL_TEXT, code)) return REFUSAL_TEXT[code as keyof typeof REFUSAL_TEXT];
+  if (isFaultKind(code)) return `The robot refused: ${faultTitle(code)}`;
+  const reason = text && code ? `${text} (${code})` : text || code;
+  return reason ? `The robot refused: ${reason}` : 'The robot refused, and gave no reason.';
+}
+
+export function failureText(failure: Failure): string {
+  switch (failure.kind) {
+    case 'no_answer':
+      return 'The robot did not answer.';
+    case 'bad_answer':
+      return 'The robot sent an answer that the app cannot read.';
+    case 'too_large':
+      return 'The robot sent more than the app can take.';
+    case 'unauthorized':
+      return 'The robot no longer accepts this phone.';
+    case 'not_pairing':
+      return 'The robot is not in pairing mode.';
+    case 'not_found':
+      return 'The robot does not have that, or cannot do it.';
+    case 'busy':
+    case 'schedule_changed':
+      return 'Robot is busy, try again';
+    case 'other_device':
+      return 'Another device answers at the robot’s address.';
+    case 'refused':
+      return refusalText(failure);
+  }
+}
+
+export const STORAGE_TEXT: Record<StorageProblem, { title: string; detail: string }> = {
+  damaged: { title: 'Some saved data was damaged', detail: 'It was set aside, and the rest is intact.' },
+  made_room: { title: 'Storage is full', detail: 'The maps of the oldest runs were deleted to make room.' },
+  full: {
+    title: 'Storage is full',
+    detail: 'The latest changes are not saved. Free some space on the phone.',
+  },
+  failed: { title: 'The phone could not save', detail: 'The latest changes may be gone after a restart.' },
+};
+
+export const STARTUP_TEXT = {
+  newer_format: {
+    title: 'Update the app',
+    hint: 'Your robots were saved by a newer version. They are untouched, and will be back once you update.',
+  },
+  unreadable: {
+    title: 'The phone’s storage cannot be read',
+    hint: 'Nothing was changed. Try again, or restart the phone.',
+  },
+} as const;

@@ -1,0 +1,49 @@
+import { MAX_NAME_LENGTH, type NameProblem } from '@/lib/robot/name';
+import type { Profile } from '@/lib/storage/record-schemas';
+import { counted } from './words';
+
+// Hebrew to Arabic Extended, their presentation forms, and the right-to-left supplementary blocks.
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
+
+/** The one way a name gets onto the screen. A right-to-left one is isolated, so it cannot reorder its sentence. */
+export function shownName({ name }: Pick<Profile, 'name'>): string {
+  return RIGHT_TO_LEFT.test(name) ? `\u2068${name}\u2069` : name;
+}
+
+export function nameProblemText(problem: NameProblem): string {
+  switch (problem.kind) {
+    case 'empty':
+      return 'Give your robot a name.';
+    case 'too_long':
+      return `That is ${counted(problem.excess, 'character')} too many. A name can have ${MAX_NAME_LENGTH}.`;
+    case 'huge':
+      return `That is far too long. A name can have ${MAX_NAME_LENGTH} characters.`;
+    case 'stacked':
+      return 'One letter has too many accents or marks piled on it.';
+  }
+}
+
+export const NAME_STATE_TEXT: Record<Profile['nameState'], string | null> = {
+  unchosen: null,
+  shared: null,
+  unsent: 'Not sent to the robot yet',
+  phone_only: 'Saved on this phone only',
+};
+
+export const namingText = {
+  field: 'Robot name',
+  counter: (length: number): string => `${length}/${MAX_NAME_LENGTH}`,
+  taken: 'Another robot has this name. You can keep it all the same.',
+  useFree: (name: string): string => `Use “${name}”`,
+  notStored: 'The phone could not save the name, so the old one stays. Free some storage and try again.',
+  renamed: (name: string): string => `Renamed to ${name}`,
+  renamedElsewhere: (former: string, name: string): string => `${former} is now called ${name}`,
+  renamedElsewhereDetail: 'It was renamed on another phone.',
+  sheetTitle: 'Your robots',
+  renameRobot: 'Rename robot',
+  rename: (name: string): string => `Rename ${name}`,
+  switchFrom: (name: string, otherNeedsHelp: boolean): string =>
+    `${name}, switch robot${otherNeedsHelp ? '. Another robot has a problem' : ''}`,
+  serial: (serial: string): string => `Serial ${serial}`,
+  current: 'Current robot',
+};

@@ -1,0 +1,132 @@
+import type { PairingProof } from '@/lib/drivers/driver';
+import type { AddressProblem } from '@/lib/link/address';
+import type { PairingProblem, PairingStep } from '@/lib/pairing/pairing-flow';
+import { failureText } from './failures';
+
+export const ADDRESS_PROBLEM_TEXT: Record<AddressProblem, string> = {
+  empty: 'Enter the robot’s address, such as 192.168.1.20.',
+  malformed: 'That is not an address. It should look like 192.168.1.20 or robot.local.',
+  https: 'Robots answer on http, not https. Leave out “https://”.',
+  bad_port: 'The port after the colon must be from 1 to 65535.',
+  not_local: 'Only addresses on your own network work, such as 192.168.1.20 or robot.local.',
+};
+
+export function pairingProblemText(
+  problem: PairingProblem,
+  step: PairingStep,
+): { title: string; detail?: string } {
+  switch (problem.kind) {
+    case 'not_found':
+      return {
+        title: 'Robot not found',
+        detail:
+          step.name === 'find'
+            ? 'Check that it is in pairing mode, and that this phone is on the robot’s own Wi-Fi.'
+            : 'Check its address, and that it is switched on and on the same Wi-Fi as this phone.',
+      };
+    case 'not_a_robot':
+      return {
+        title: 'Robot not found',
+        detail: 'Something answers there, but not as a robot that this app knows.',
+      };
+    case 'not_pairing':
+      return {
+        title: 'The robot is not in pairing mode',
+        detail: 'Press its pairing button, then retry within five minutes.',
+      };
+    case 'wrong_password':
+      return {
+        title: 'Wrong Wi-Fi password',
+        detail: 'The robot could not join with it. Mind capitals and spaces.',
+      };
+    case 'network_not_found':
+      return {
+        title: 'The robot cannot see that network',
+        detail: 'Check the name and move the robot nearer the router. Most robots need 2.4 GHz.',
+      };
+    case 'timeout': {
+      const saysWhy = 'robot' in step && step.robot.driver.wifiSetup?.reportsWrongPassword;
+      const cause = saysWhy ? '' : ' A wrong Wi-Fi password is a likely cause.';
+      return {
+        title: 'Pairing timed out',
+        detail: `The robot did not appear on your home Wi-Fi.${cause} Check that this phone is back on it.`,
+      };
+    }
+    case 'wrong_secret':
+      return { title: 'The robot did not accept that', detail: 'Check it and try again.' };
+    case 'not_stored':
+      return { title: 'The phone could not save the robot', detail: 'Free some storage and try again.' };
+    case 'failure':
+      return { title: failureText(problem.failure) };
+  }
+}
+
+export const PROOF_TEXT: Record<PairingProof, { heading: string; help: string }> = {
+  button: { heading: 'Let this phone in', help: 'The robot pairs only after its pairing button is pressed.' },
+  login: { heading: 'Sign in to the robot', help: 'Use the user name and password of its web page.' },
+  label_code: {
+    heading: 'Unlock the robot',
+    help: 'Its 8-character code is on the label under the dustbin.',
+  },
+};
+
+export const pairingText = {
+  stepOf: (step: number): string => `Step ${step} of 5`,
+  prepare: {
+    heading: 'Get the robot ready',
+    help: 'For a robot that is not on your home Wi-Fi yet.',
+    mode: 'Put it in pairing mode',
+    modeHint: 'Hold its pairing or Wi-Fi button until it signals. A new robot is in pairing mode already.',
+    join: 'Join the robot’s own Wi-Fi',
+    joinHint:
+      'Choose its network in your phone’s Wi-Fi settings, then come back. It has no internet; stay on it anyway.',
+    openWifi: 'Open Wi-Fi settings',
+    next: 'Continue',
+    existing: 'Already on my Wi-Fi',
+  },
+  find: {
+    heading: 'Finding the robot',
+    help: 'If the phone asks about devices on your local network, allow it.',
+    working: 'Looking on the robot’s own network…',
+  },
+  wifi: {
+    heading: 'Choose your home Wi-Fi',
+    help: (model: string): string => `Found ${model || 'the robot'}. These are the networks that it can see.`,
+    name: 'Wi-Fi name',
+    noName: 'Choose a network, or type its name.',
+    password: 'Wi-Fi password',
+    noPassword: 'This network needs a password.',
+    send: 'Connect',
+    secured: 'secured',
+    open: 'open',
+    signal: ['weak signal', 'fair signal', 'strong signal'],
+  },
+  join: {
+    heading: 'Joining your Wi-Fi',
+    help: (ssid: string): string =>
+      `Rejoin your home Wi-Fi, ${ssid}, on this phone if it does not switch back by itself.`,
+    working: 'Waiting for the robot to appear. This can take a minute and a half.',
+  },
+  existing: {
+    heading: 'Already on my Wi-Fi',
+    help: 'For a second phone, or a robot that was set up elsewhere.',
+    found: 'Robots on this network',
+    searching: 'Searching…',
+    none: 'None found. You can type its address below.',
+    searchAgain: 'Search again',
+    locked: 'Robot with a password',
+    known: (name: string): string => `Paired as ${name}`,
+    typed: 'Connect by address',
+    typedHint: 'Your router’s list of devices shows it.',
+    address: 'Robot address',
+    connect: 'Connect',
+    working: 'Connecting…',
+  },
+  prove: {
+    username: 'User name',
+    password: 'Password',
+    code: 'Unlock code',
+    required: 'This is needed to pair.',
+  },
+  name: { heading: 'Name your robot', help: 'It is paired. You can change the name at any time.' },
+};

@@ -1,0 +1,57 @@
+import type { CleaningRun, RunKind, RunResult } from '@/lib/robot/model';
+import type { Profile } from '@/lib/storage/record-schemas';
+import type { Tone } from '@/theme/palette';
+import { dotted, formatArea, formatDuration } from './format';
+import { counted } from './words';
+
+export const RUN_KIND_TEXT: Record<RunKind, string> = {
+  full: 'Full clean',
+  spot: 'Spot clean',
+  scheduled: 'Scheduled clean',
+};
+
+export const RUN_RESULT_LOOK: Record<RunResult, { label: string; tone: Tone }> = {
+  running: { label: 'In progress', tone: 'blue' },
+  completed: { label: 'Completed', tone: 'green' },
+  stopped: { label: 'Stopped', tone: 'neutral' },
+  error: { label: 'Error', tone: 'red' },
+  unknown: { label: 'Ended', tone: 'neutral' },
+};
+
+export function isAreaApproximate({ capabilities }: Pick<Profile, 'capabilities'>): boolean {
+  return capabilities?.area === 'approximate';
+}
+
+/** How a run ended, with only the figures that the robot gave. */
+export function runOutcomeText({ result, areaM2, durationSec }: CleaningRun, approximate: boolean): string {
+  const duration = durationSec === null ? null : formatDuration(durationSec);
+  const figures = [areaM2 === null ? null : formatArea(areaM2, approximate), duration]
+    .filter(Boolean)
+    .join(' in ');
+  const after = duration ? ` after ${duration}` : '';
+  switch (result) {
+    case 'completed':
+      return figures ? `Finished: ${figures}` : 'Finished';
+    case 'stopped':
+      return `Stopped${after}`;
+    case 'error':
+      return `Ended with an error${after}`;
+    case 'unknown':
+      return figures ? `Run ended: ${figures}` : 'Run ended';
+    case 'running':
+      return RUN_RESULT_LOOK.running.label;
+  }
+}
+
+export function runFiguresText(
+  { result, durationSec, areaM2, obstacleCount }: CleaningRun,
+  approximate: boolean,
+): string {
+  // The log holds a running run as it was at its start.
+  if (result === 'running') return '';
+  return dotted(
+    durationSec !== null && formatDuration(durationSec),
+    areaM2 !== null && formatArea(areaM2, approximate),
+    obstacleCount !== null && counted(obstacleCount, 'obstacle'),
+  );
+}

@@ -1,0 +1,85 @@
+import { useColorScheme } from 'react-native';
+
+export type Tone = 'neutral' | 'blue' | 'green' | 'amber' | 'red';
+
+interface ToneColors {
+  /** Dots, rails and bars. */
+  fill: string;
+  /** Text and icons; at least 4.5:1 on every surface and wash. */
+  text: string;
+  wash: string;
+  border: string;
+}
+
+export interface Palette extends Record<Tone, ToneColors> {
+  isDark: boolean;
+  page: string;
+  card: string;
+  inset: string;
+  glass: string;
+  outline: string;
+  divider: string;
+  scrim: string;
+  text: string;
+  secondary: string;
+  faint: string;
+  /** The main tile's stronger wash. */
+  mainWash: string;
+  primary: string;
+  danger: string;
+  onSolid: string;
+}
+
+function tone(fill: string, text: string): ToneColors {
+  return { fill, text, wash: `${fill}24`, border: `${fill}8C` };
+}
+
+const shared = {
+  scrim: '#00000073',
+  mainWash: '#4D9CF538',
+  primary: '#1F6FD0',
+  danger: '#D12A14',
+  onSolid: '#FFFFFF',
+};
+
+export const LIGHT: Palette = {
+  ...shared,
+  isDark: false,
+  page: '#EEF1F4',
+  card: '#FFFFFF',
+  inset: '#E6EAEF',
+  glass: '#FFFFFFCC',
+  outline: '#D5DAE1',
+  divider: '#E6EAEF',
+  text: '#1D2126',
+  secondary: '#4B535E',
+  faint: '#5F6874',
+  neutral: { fill: '#8A939F', text: '#4B535E', wash: '#FFFFFFCC', border: '#D5DAE1' },
+  blue: tone('#4D9CF5', '#175CB0'),
+  green: tone('#3FB950', '#176B2A'),
+  amber: tone('#F2B14A', '#7D4E00'),
+  red: tone('#E7331C', '#B3210E'),
+};
+
+const DARK: Palette = {
+  ...shared,
+  isDark: true,
+  page: '#14181C',
+  card: '#1D2126',
+  inset: '#2A2F36',
+  glass: '#1D2126CC',
+  outline: '#FFFFFF26',
+  divider: '#FFFFFF14',
+  text: '#E8EAED',
+  secondary: '#B4BAC3',
+  faint: '#949CA7',
+  neutral: { fill: '#6B7480', text: '#B4BAC3', wash: '#1D2126CC', border: '#FFFFFF26' },
+  blue: tone('#4D9CF5', '#7DB8F8'),
+  green: tone('#3FB950', '#7EE787'),
+  amber: tone('#F2B14A', '#F2B14A'),
+  red: tone('#E7331C', '#FF7A70'),
+};
+
+export function usePalette(): Palette {
+  return useColorScheme() === 'dark' ? DARK : LIGHT;
+}
