@@ -8,7 +8,7 @@ import { TokenKeeper } from '@/lib/link/token-keeper';
 import { MapLibrary } from '@/lib/map/map-library';
 import { MapSync } from '@/lib/map/map-sync';
 import { NameSync } from '@/lib/naming/name-sync';
-import { rename } from '@/lib/naming/rename';
+import { Renamer } from '@/lib/naming/renamer';
 import type { RobotStatus } from '@/lib/robot/model';
 import { ScheduleEditor } from '@/lib/schedule/schedule-editor';
 import { ScheduleSync } from '@/lib/schedule/schedule-sync';
@@ -38,8 +38,10 @@ export class RobotSession {
   readonly schedule: ScheduleEditor;
   readonly maps: MapLibrary;
 
+  private readonly renamer: Renamer;
   private syncs: { name: NameSync; schedule: ScheduleSync } | null = null;
-  private hasSlept = true;
+  /** Lasts until the log has been read, however many connections that takes. */
+  private wasAway = true;
 
   constructor(private readonly setup: SessionSetup) {
     const { env, database, slot, isOnWifi } = setup;
@@ -51,6 +53,7 @@ export class RobotSession {
     const onConnect = (connection: Connection, unseenForMs: number) => this.attach(connection, unseenForMs);
     this.link = new Link({ env, slot, tokens: this.tokens, notebook, isOnWifi, onConnect });
     this.commander = new Commander(env, slot, () => this.link.connection);
+    this.renamer = new Renamer(slot);
     this.schedule = new ScheduleEditor(slot, () => this.refreshSchedule());
     this.maps = new MapLibrary(database, env.queries, slot);
   }
@@ -60,12 +63,12 @@ export class RobotSession {
   }
 
   sleep(): void {
-    this.hasSlept = true;
+    this.wasAway = true;
     this.link.setPace('asleep');
   }
 
   async rename(typed: string): Promise<boolean> {
-    const stored = await rename(this.slot, typed);
+    const stored = await this.renamer.rename(typed);
     this.syncs?.name.onRename();
     return stored;
   }
@@ -82,11 +85,13 @@ export class RobotSession {
 
   markAllSeen(): void {
     this.dismissAwayNews();
-    void this.slot.save('history', withAllSeen(this.slot.get().history));
+    const { history } = this.slot.get();
+    const seen = withAllSeen(history);
+    if (seen !== history) void this.slot.save('history', seen);
   }
 
   dismissAwayNews(): void {
-    this.slot.set({ away: null });
+    if (this.slot.get().away) this.slot.set({ away: null });
   }
 
   private attach(connection: Connection, unseenForMs: number): (status: RobotStatus) => void {
@@ -99,21 +104,22 @@ export class RobotSession {
       library: this.maps,
       isLive: this.link.pace === 'live',
     });
+    this.wasAway ||= unseenForMs > ABSENCE_MS;
     const history = new HistorySync({
       env,
       slot,
       connection,
-      afterAbsence: this.hasSlept || unseenForMs > ABSENCE_MS,
+      afterAbsence: this.wasAway,
       isWatched,
       endedRunId: () => this.commander.endedRunId,
       onSynced: () => {
-        this.hasSlept = false;
+        this.wasAway = false;
         maps.onHistorySynced();
       },
     });
     const keepClock = keepRobotClock(connection, clock, !slot.get().history.imported);
     const syncs = {
-      name: new NameSync(env, slot, connection),
+      name: new NameSync(env, slot, connection, this.renamer),
       schedule: new ScheduleSync(env, slot, connection),
     };
     this.syncs = syncs;

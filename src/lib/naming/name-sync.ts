@@ -6,6 +6,11 @@ import { failedAs, RobotError } from '@/lib/robot/errors';
 import type { RobotStatus } from '@/lib/robot/model';
 import { usableName } from '@/lib/robot/name';
 import type { Profile } from '@/lib/storage/record-schemas';
+import { MINUTE_MS } from '@/lib/util/clock';
+import type { Renamer } from './renamer';
+
+/** A name that is read this soon after pairing is the prefill, and no news. */
+const PREFILL_MS = MINUTE_MS;
 
 /**
  * Keeps one name for the household. A name is sent only because a user saved it here, never because
@@ -18,10 +23,12 @@ export class NameSync {
     private readonly env: Pick<Environment, 'clock' | 'announce'>,
     private readonly slot: RobotSlot,
     private readonly connection: Connection,
+    renamer: Renamer,
   ) {
-    this.chore = new Chore(connection, env.clock, () =>
-      this.profile.nameState === 'unsent' ? this.send() : this.adopt(),
-    );
+    this.chore = new Chore(connection, env.clock, async () => {
+      if (this.profile.nameState !== 'unsent') await this.adopt();
+      else if (!renamer.isSaving) await this.send();
+    });
     this.chore.request();
   }
 
@@ -56,7 +63,7 @@ export class NameSync {
     // The status at hand may be older than this phone's own rename.
     const status = await this.connection.readAnew();
     if (!status) throw new RobotError('busy');
-    const { name: formerName, nameState, nameLastRead } = this.profile;
+    const { name: formerName, nameState, nameLastRead, pairedAt } = this.profile;
     if (nameState === 'unsent' || status.name === nameLastRead) return;
 
     const name = usableName(status.name);
@@ -66,7 +73,8 @@ export class NameSync {
       name: name ?? formerName,
       nameState: name ? 'shared' : stateWithoutIt,
     });
-    if (name && name !== formerName && nameState !== 'unchosen') {
+    const isPrefill = nameState === 'unchosen' && this.env.clock.now() - pairedAt < PREFILL_MS;
+    if (name && name !== formerName && !isPrefill) {
       this.env.announce({ kind: 'renamed', robotId: this.slot.id, formerName });
     }
   }
