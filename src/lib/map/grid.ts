@@ -1,5 +1,5 @@
 import { RobotError } from '@/lib/robot/errors';
-import type { GridFrame, Point } from '@/lib/robot/model';
+import type { FloorMap, GridFrame, Point } from '@/lib/robot/model';
 
 export const Cell = { free: 0, wall: 1, unknown: 2 } as const;
 
@@ -50,4 +50,13 @@ export function coveredAreaM2(frame: GridFrame, bits: Uint8Array): number {
     for (; rest !== 0; rest &= rest - 1) covered++;
   }
   return covered * (frame.resolutionCm / 100) ** 2;
+}
+
+export function isFreeAt(map: FloorMap, point: Point): boolean {
+  const index = cellIndexAt(map, point);
+  return index !== null && map.cells[index] === Cell.free;
+}
+
+export function distanceCm(a: Point, b: Point): number {
+  return Math.hypot(a.x - b.x, a.y - b.y);
 }

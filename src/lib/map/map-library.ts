@@ -40,25 +40,28 @@ export class MapLibrary {
     return this.database.has(this.coverageKey(runId));
   }
 
-  /** For the screen, ahead of the slower write. */
+  /** For the screen, ahead of the slower write. One id is one map, so a copy that is drawn already stays. */
   showMap(map: FloorMap): void {
-    this.queries.setQueryData([this.mapKey(map.id)], map);
+    const key = this.mapKey(map.id);
+    if (!this.queries.getQueryData([key])) this.show(key, map);
   }
 
   showCoverage(runId: string, coverage: RunCoverage): void {
-    this.queries.setQueryData([this.coverageKey(runId)], coverage);
-  }
-
-  isCoverageShown(runId: string): boolean {
-    return this.queries.getQueryState([this.coverageKey(runId)]) !== undefined;
+    this.show(this.coverageKey(runId), coverage);
   }
 
   async storeMap(map: FloorMap): Promise<boolean> {
-    return !this.closed && this.database.write(this.mapKey(map.id), () => toStoredMap(map));
+    const key = this.mapKey(map.id);
+    const stored = !this.closed && (await this.database.write(key, () => toStoredMap(map)));
+    if (this.isAskedFor(key)) this.showMap(map);
+    return stored;
   }
 
   async storeCoverage(runId: string, coverage: RunCoverage): Promise<boolean> {
-    return !this.closed && this.database.write(this.coverageKey(runId), () => toStoredCoverage(coverage));
+    const key = this.coverageKey(runId);
+    const stored = !this.closed && (await this.database.write(key, () => toStoredCoverage(coverage)));
+    if (this.isAskedFor(key)) this.show(key, coverage);
+    return stored;
   }
 
   /** Stores the index, and deletes what it no longer names: a dropped run takes its coverage along. */
@@ -94,6 +97,18 @@ export class MapLibrary {
     this.closed = true;
     const prefix = robotKey(this.slot.id, '');
     this.queries.removeQueries({ predicate: ({ queryKey }) => String(queryKey[0]).startsWith(prefix) });
+  }
+
+  private show(key: string, value: FloorMap | RunCoverage): void {
+    if (this.closed || this.queries.getQueryData([key]) === value) return;
+    // A read of the storage that is still under way would put back what was there before.
+    void this.queries.cancelQueries({ queryKey: [key] });
+    this.queries.setQueryData([key], value);
+  }
+
+  /** A screen that looked before the write has cached that there is nothing. */
+  private isAskedFor(key: string): boolean {
+    return this.queries.getQueryState([key]) !== undefined;
   }
 
   private forgetUnnamed(): string[] {

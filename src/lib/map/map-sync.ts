@@ -136,8 +136,10 @@ export class MapSync {
       const { mapId } = coverage;
       const map = await this.mapFor(mapId);
       if (coverage.bits.length !== coverageByteLength(map)) throw new RobotError('bad_answer');
-      if (isLatest) library.showMap(map);
-      if (isLatest || library.isCoverageShown(runId)) library.showCoverage(runId, coverage);
+      if (isLatest) {
+        library.showMap(map);
+        library.showCoverage(runId, coverage);
+      }
       // Final only once it is stored: until then the last refresh's coverage is what a restart would find.
       this.record(runId, mapId, false);
       if (isLatest) await sleep(clock, DRAWING_TIME_MS);

@@ -1,0 +1,52 @@
+import { expect, it } from 'vitest';
+import type { CleaningRun } from '@/lib/robot/model';
+import { runFigures, type RunFloor } from './run-figures';
+
+const SILENT: CleaningRun = {
+  id: 'r',
+  kind: 'full',
+  startedAt: null,
+  endedAt: null,
+  durationSec: null,
+  areaM2: null,
+  result: 'unknown',
+  errorCode: null,
+  obstacleCount: null,
+  spot: null,
+};
+const REPORTED = { ...SILENT, result: 'completed', durationSec: 60, areaM2: 9, obstacleCount: 2 } as const;
+const THREE_CELLS: RunFloor = {
+  map: {
+    id: 'm',
+    resolutionCm: 50,
+    width: 2,
+    height: 2,
+    originX: 0,
+    originY: 0,
+    cells: new Uint8Array(4),
+    dock: null,
+  },
+  coverage: { mapId: 'm', bits: Uint8Array.of(0b0111), obstacles: [] },
+  final: true,
+};
+
+it('invents nothing', () => {
+  expect(runFigures(SILENT, null, null)).toEqual({ areaM2: null, durationSec: null, obstacleCount: null });
+});
+
+it('takes the area from the coverage, unless that stops short of the run’s end', () => {
+  expect(runFigures(REPORTED, THREE_CELLS, null).areaM2).toBe(0.75);
+  expect(runFigures(REPORTED, { ...THREE_CELLS, final: false }, null).areaM2).toBe(9);
+  expect(runFigures(REPORTED, null, null).areaM2).toBe(9);
+});
+
+it('gives a running run its present figures, not those it began with', () => {
+  const running = { ...REPORTED, result: 'running' } as const;
+  const open = { id: 'r', kind: 'full', progressPercent: 5, elapsedSec: 200 } as const;
+  expect(runFigures(running, THREE_CELLS, open)).toEqual({
+    areaM2: 0.75,
+    durationSec: 200,
+    obstacleCount: 0,
+  });
+  expect(runFigures(running, null, null)).toEqual({ areaM2: null, durationSec: null, obstacleCount: null });
+});
