@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 import type { RobotClient, StatusStream } from '@/lib/robot/client';
 import { failedAs, RobotError } from '@/lib/robot/errors';
-import type { Command, Point } from '@/lib/robot/model';
+import type { Command, Point, RobotStatus } from '@/lib/robot/model';
 import { SECOND_MS } from '@/lib/util/clock';
 import { tolerantArray } from '@/lib/util/tolerant-array';
 import type { ClientContext, Notebook } from '../driver';
+import { wireId } from '../wire-values';
 import { API, bodyOf, CAPABILITIES, createApi, type Api } from './api';
 import { readAttributes } from './attributes';
 import { ATTRIBUTES, Monitor } from './monitor';
@@ -17,6 +18,8 @@ const USED_CAPABILITIES = [
   'CurrentStatisticsCapability',
   'TotalStatisticsCapability',
 ];
+
+const IDENTITY_EVERY_MS = 25 * SECOND_MS;
 
 /** They change only with the robot's software, so a known list is used at once and renewed for next time. */
 async function readCapabilities(api: Api, notebook: Notebook): Promise<string[]> {
@@ -79,6 +82,17 @@ export async function connectValetudoClient(context: ClientContext): Promise<Rob
   const offered = await readCapabilities(api, context.notebook);
   const monitor = new Monitor(context, api, offered);
   const { surveyor } = monitor;
+  let confirmedAt = context.clock.now();
+
+  // An open stream ties the address to this robot. Without one, a twin with no password could take its place.
+  async function readStatus(): Promise<RobotStatus> {
+    if (!monitor.onChange && context.clock.now() - confirmedAt >= IDENTITY_EVERY_MS) {
+      const { systemId } = await api.read('/valetudo', z.object({ systemId: wireId }));
+      if (systemId !== context.identity.serial) throw new RobotError('other_device');
+      confirmedAt = context.clock.now();
+    }
+    return monitor.getStatus();
+  }
 
   return {
     capabilities: {
@@ -92,7 +106,7 @@ export async function connectValetudoClient(context: ClientContext): Promise<Rob
     stream: createStream(context, api, monitor),
 
     getStatus: () =>
-      monitor.getStatus().catch((error: unknown) => {
+      readStatus().catch((error: unknown) => {
         // The server is up but its robot did not answer, so what is on screen is no longer live.
         throw failedAs(error, 'refused') ? new RobotError('no_answer') : error;
       }),

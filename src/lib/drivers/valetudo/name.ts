@@ -40,6 +40,8 @@ export class FriendlyName {
     await this.api.write('PUT', PATH, { friendlyName: name });
     this.renames++;
     void this.note.set(wireText.parse(name));
-    return name;
+    // The answer does not say what was stored.
+    await this.read();
+    return this.note.get();
   }
 }
