@@ -18,8 +18,11 @@ export function readAddress(typed: string): RobotAddress | { problem: AddressPro
   // Some number pads have a comma, or an ideographic full stop, where the dot should be.
   const text = typed
     .normalize('NFKC')
-    .replace(/[\s\p{Cf}]/gu, '')
+    .replace(/\p{Cf}/gu, '')
     .replace(/[,。]/g, '.')
+    // Keyboards add a space after a dot. One between digits stays: "10.0.0.1 80" is not 10.0.0.180.
+    .replace(/\s*([.:/])\s*/g, '$1')
+    .trim()
     .toLowerCase();
   if (text === '') return { problem: 'empty' };
   if (text.startsWith('https://')) return { problem: 'https' };

@@ -18,6 +18,8 @@ const STOP_BEFORE_SPOT_LIMIT_MS = 15 * SECOND_MS;
 /** Later than this, the robot's state says nothing about a command that went unanswered. */
 const EVIDENCE_LASTS_MS = 2 * MINUTE_MS;
 
+const NO_EFFECT: CommandProblem = { kind: 'no_effect' };
+
 export type Order =
   | { type: Exclude<CommandType, 'spot'> }
   /** `stopFirst` is the user's consent to ending what the robot is doing. */
@@ -27,6 +29,7 @@ interface Sent {
   type: CommandType;
   before: RobotStatus;
   at: number;
+  wasAnswered: boolean;
   /** Aborts once it has worked, or Stop has taken over. */
   settled: AbortController;
 }
@@ -70,8 +73,9 @@ export class Commander {
         STOP_BEFORE_SPOT_LIMIT_MS,
       );
       if (turn !== this.turn) return false;
-      this.forget();
       if (problem) return show('stopping', problem);
+      // The user's consent does not outlast the connection: the spot would start late, and unwatched.
+      if (connection.signal.aborted) return show(step, NO_EFFECT);
       if (!batteryAllows(type, this.status)) return show(step, { kind: 'battery_low' });
       if (!stateAllows(type, this.status))
         return show(step, { kind: 'failure', failure: failureOf(new RobotError('busy')) });
@@ -96,13 +100,16 @@ export class Commander {
     const { command } = slot.get();
     if (command?.problem?.kind === 'battery_low' && batteryAllows(command.type, status))
       slot.set({ command: null });
-    if (!sent || !command || this.env.clock.now() - sent.at > EVIDENCE_LASTS_MS) return;
+    if (!sent || !command) return;
     if (hasWorked(sent.type, sent.before, status)) {
       this.forget();
       // In the same turn as the status, so that the screen never shows both "Starting…" and its outcome.
       if (command.step !== 'stopping') slot.set({ command: null });
+      else if (command.problem) slot.set({ command: { ...command, step: 'stopped', problem: NO_EFFECT } });
     } else if (command.problem?.kind === 'unconfirmed') {
-      slot.set({ command: { ...command, problem: { kind: 'no_effect' } } });
+      if (this.env.clock.now() - sent.at <= EVIDENCE_LASTS_MS)
+        slot.set({ command: { ...command, problem: NO_EFFECT } });
+      else if (sent.wasAnswered && command.step === null) slot.set({ command: null });
     }
   }
 
@@ -125,6 +132,7 @@ export class Commander {
       type,
       before: this.status,
       at: this.env.clock.now(),
+      wasAnswered: false,
       settled: new AbortController(),
     };
     this.sent = sent;
@@ -148,16 +156,22 @@ export class Commander {
       connection.report(error);
       if (failedAs(error, 'no_answer', 'bad_answer', 'too_large')) return null;
       if (this.sent === sent) this.sent = null;
+      // The link says why, for as long as that is true.
+      if (failedAs(error, 'unauthorized', 'other_device')) return NO_EFFECT;
       return { kind: 'failure', failure: failureOf(error) };
     };
 
-    let refusal = await connection.send(command).then(() => null, refusalIn);
+    let refusal = await connection.send(command).then(() => {
+      sent.wasAnswered = true;
+      return null;
+    }, refusalIn);
     while (!refusal && !signal.aborted) {
-      const status = await connection.readAnew();
-      if (connection.signal.aborted) return { kind: 'unconfirmed' };
+      // A new connection can still show the effect in time.
+      const status = await this.currentConnection()?.readAnew();
       if (signal.aborted) break;
-      refusal = (await connection.client.checkCommand?.(command.id).then(() => null, refusalIn)) ?? null;
-      if (!refusal && clock.now() - sent.at >= limitMs) return { kind: status ? 'no_effect' : 'unconfirmed' };
+      if (!connection.signal.aborted)
+        refusal = (await connection.client.checkCommand?.(command.id).then(() => null, refusalIn)) ?? null;
+      if (!refusal && clock.now() - sent.at >= limitMs) return status ? NO_EFFECT : { kind: 'unconfirmed' };
       if (!refusal) await sleep(clock, SECOND_MS, signal);
     }
     return refusal;

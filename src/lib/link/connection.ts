@@ -21,15 +21,13 @@ export class Connection {
   private readonly queryKey = ['status', ++connectionCount];
   private readonly commandsInFlight = new Set<Promise<unknown>>();
   private arrivals = 0;
-  private heardAt: number;
+  private busySince: number | null = null;
 
   constructor(
     private readonly env: Pick<Environment, 'clock' | 'queries'>,
     readonly client: RobotClient,
     private readonly listener: ConnectionListener,
-  ) {
-    this.heardAt = env.clock.now();
-  }
+  ) {}
 
   get signal(): AbortSignal {
     return this.closer.signal;
@@ -47,7 +45,8 @@ export class Connection {
         structuralSharing: false,
       });
     } catch (error) {
-      const excused = failedAs(error, 'busy') && this.env.clock.now() - this.heardAt < BUSY_LIMIT_MS;
+      const now = this.env.clock.now();
+      const excused = failedAs(error, 'busy') && now - (this.busySince ??= now) < BUSY_LIMIT_MS;
       if (!excused) this.drop(error);
       return null;
     }
@@ -69,13 +68,13 @@ export class Connection {
   take(status: RobotStatus): void {
     if (this.signal.aborted) return;
     this.arrivals++;
-    this.heardAt = this.env.clock.now();
+    this.busySince = null;
     this.listener.onStatus(status);
   }
 
   noteAlive(): void {
     if (this.signal.aborted) return;
-    this.heardAt = this.env.clock.now();
+    this.busySince = null;
     this.listener.onAlive();
   }
 

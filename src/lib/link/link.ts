@@ -3,7 +3,7 @@ import type { Notebook } from '@/lib/drivers/driver';
 import type { Environment } from '@/lib/household/environment';
 import type { LinkState, LinkTrouble, RobotSlot } from '@/lib/household/robot-state';
 import { createHttp, type Http } from '@/lib/net/http';
-import { failureOf } from '@/lib/robot/errors';
+import { failedAs, failureOf, RobotError } from '@/lib/robot/errors';
 import type { RobotStatus } from '@/lib/robot/model';
 import type { Profile } from '@/lib/storage/record-schemas';
 import { SECOND_MS, sleep } from '@/lib/util/clock';
@@ -74,11 +74,12 @@ export class Link {
 
       const { error, wasConnected } = token
         ? await this.connect(token, stopped)
-        : { error: null, wasConnected: false };
+        : { error: new RobotError('no_answer'), wasConnected: false };
       if (stopped.aborted) return;
       failures = wasConnected ? 1 : failures + 1;
       const reason = await this.diagnose(error, token, stopped);
       if (stopped.aborted) return;
+      if (reason === 'revoked') return this.show({ state: 'disconnected', reason: 'pair_again' });
       this.show({ state: reason === 'pair_again' ? 'disconnected' : 'reconnecting', reason });
       if (token && !wasConnected && reason !== 'busy') {
         void this.relocator
@@ -101,7 +102,7 @@ export class Link {
         stopped.removeEventListener('abort', end);
         if (listener && this.connection === connection) {
           this.connection = null;
-          this.show({ state: 'reconnecting', reason: this.troubleOf(error) });
+          if (!stopped.aborted) this.show({ state: 'reconnecting', reason: this.troubleOf(error) });
           void slot.save('sighting', slot.get().sighting);
         }
         void (connection?.close() ?? Promise.resolve()).then(() => requests.abort());
@@ -148,14 +149,15 @@ export class Link {
     error: unknown,
     token: string | undefined,
     stopped: AbortSignal,
-  ): Promise<LinkTrouble> {
-    if (!token || failureOf(error).kind !== 'unauthorized') return this.troubleOf(error);
+  ): Promise<LinkTrouble | 'revoked'> {
+    if (!token || !failedAs(error, 'unauthorized')) return this.troubleOf(error);
     try {
       await confirmIdentity(this.setup.slot.get().profile, this.httpUntil(stopped));
-      await this.setup.tokens.clearIfStill(token);
-      return 'pair_again';
+      // One that cannot be deleted is refused again at the next try.
+      await this.setup.tokens.clearIfStill(token).catch(() => {});
+      return 'revoked';
     } catch (doubt) {
-      return failureOf(doubt).kind === 'unauthorized' ? 'pair_again' : this.troubleOf(doubt);
+      return failedAs(doubt, 'unauthorized') ? 'pair_again' : this.troubleOf(doubt);
     }
   }
 
