@@ -6,6 +6,7 @@ import { createHttp } from '@/lib/net/http';
 import { failedAs, failureOf, type Failure } from '@/lib/robot/errors';
 import type { WifiNetwork } from '@/lib/robot/model';
 import { SECOND_MS, sleep } from '@/lib/util/clock';
+import { startPatience } from './patience';
 import { recognise, type Candidate } from './recognise';
 import { findOnSetupNetwork, handOverToHome } from './wifi-handover';
 
@@ -62,7 +63,7 @@ export class PairingFlow {
   findNewRobot(): Promise<void> {
     const { env } = this.household;
     return this.run({ name: 'find' }, async (signal) => {
-      const robot = await findOnSetupNetwork(env, this.foregroundLimit(FIND_LIMIT_MS, signal));
+      const robot = await findOnSetupNetwork(env, startPatience(this.household, FIND_LIMIT_MS, signal));
       if (!robot) return { problem: { kind: 'not_found' } };
       const http = createHttp({ ...env, address: robot.address, signal });
       // A name can always be typed, so only a robot that is not in pairing mode ends the flow here.
@@ -76,8 +77,8 @@ export class PairingFlow {
 
   join(robot: Candidate, networks: WifiNetwork[], wifi: { ssid: string; password: string }): Promise<void> {
     return this.run({ name: 'join', robot, networks }, async (signal) => {
-      const limit = this.foregroundLimit(JOIN_LIMIT_MS, signal);
-      const outcome = await handOverToHome(this.household.env, robot, wifi, limit);
+      const patience = startPatience(this.household, JOIN_LIMIT_MS, signal);
+      const outcome = await handOverToHome(this.household.env, robot, wifi, patience);
       if ('problem' in outcome) return { problem: { kind: outcome.problem } };
       return this.obtainToken({ ...robot, address: outcome.address }, NO_SECRET, signal);
     });
@@ -89,11 +90,14 @@ export class PairingFlow {
     return this.run({ name: 'existing' }, async (signal) => {
       const robot = await recognise(household.env, address, signal);
       const session = household.session(robot.identity.serial ?? movedRobotId ?? '');
-      const token = await session?.tokens.get();
-      if (session && token && session.slot.get().link.reason !== 'pair_again') {
+      const known = session?.slot.get();
+      const mayStillHold =
+        known?.profile.family === robot.driver.family && known.link.reason !== 'pair_again';
+      const token = mayStillHold ? await session?.tokens.get().catch(() => null) : null;
+      if (token) {
         const http = createHttp({ ...household.env, address: robot.address, signal });
         const identity = robot.identity.serial ? robot.identity : await robot.driver.identify(http, token);
-        if (identity.serial === session.slot.id) return this.adopt({ ...robot, identity }, token, 'done');
+        if (identity.serial === session?.slot.id) return this.adopt({ ...robot, identity }, token, 'done');
       }
       return this.obtainToken(robot, NO_SECRET, signal);
     });
@@ -163,20 +167,6 @@ export class PairingFlow {
     const outcome = await work(task.signal).catch((error) => ({ problem: problemOf(error) }));
     if (!task.signal.aborted) this.store.setState({ ...outcome, working: false });
     task.abort();
-  }
-
-  /** Aborts after this much time with the app in front; time spent in the Wi-Fi settings does not count. */
-  private foregroundLimit(limitMs: number, signal: AbortSignal): AbortSignal {
-    const limit = new AbortController();
-    const countDown = async (): Promise<void> => {
-      for (let leftMs = limitMs; leftMs > 0 && !signal.aborted;) {
-        await sleep(this.household.env.clock, SECOND_MS, signal);
-        if (this.household.inForeground) leftMs -= SECOND_MS;
-      }
-      limit.abort();
-    };
-    void countDown();
-    return limit.signal;
   }
 }
 

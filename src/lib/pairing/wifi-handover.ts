@@ -5,14 +5,17 @@ import { toLocalAddress } from '@/lib/link/address';
 import { currentNetwork, findRobot } from '@/lib/link/finder';
 import { createHttp } from '@/lib/net/http';
 import { failedAs } from '@/lib/robot/errors';
-import { SECOND_MS, sleep } from '@/lib/util/clock';
+import { SECOND_MS } from '@/lib/util/clock';
+import type { Patience } from './patience';
 import { firstRecognised, recogniseAt, type Candidate } from './recognise';
 
 const QUICK_TIMEOUT_MS = 2 * SECOND_MS;
-const PAUSE_MS = 500;
 
 /** Asks every family's setup address until one answers. It keeps trying through iOS's permission prompt. */
-export async function findOnSetupNetwork(env: Environment, signal: AbortSignal): Promise<Candidate | null> {
+export async function findOnSetupNetwork(
+  env: Environment,
+  { signal, pause }: Patience,
+): Promise<Candidate | null> {
   while (!signal.aborted) {
     const attempts = DRIVERS.flatMap((driver) =>
       (driver.wifiSetup?.addresses ?? []).map((address) =>
@@ -21,19 +24,19 @@ export async function findOnSetupNetwork(env: Environment, signal: AbortSignal):
     );
     const found = await firstRecognised(attempts).catch(() => null);
     if (found) return found;
-    await sleep(env.clock, PAUSE_MS, signal);
+    await pause();
   }
   return null;
 }
 
 export type Handover = { address: string } | { problem: 'wrong_password' | 'network_not_found' | 'timeout' };
 
-/** Gives the robot the home Wi-Fi, and finds it there. `signal` ends the wait. */
+/** Gives the robot the home Wi-Fi, and finds it there. */
 export async function handOverToHome(
   env: Environment,
-  { driver, identity, address: setupAddress }: Candidate,
+  { driver, identity: { serial }, address: setupAddress }: Candidate,
   { ssid, password }: { ssid: string; password: string },
-  signal: AbortSignal,
+  { signal, pause }: Patience,
 ): Promise<Handover> {
   const setup = driver.wifiSetup!;
   const http = createHttp({ ...env, address: setupAddress, signal, timeoutMs: QUICK_TIMEOUT_MS });
@@ -45,27 +48,35 @@ export async function handOverToHome(
   let delivered = false;
   let homeAddress: string | null = null;
 
-  while (!signal.aborted) {
+  async function answersAt(address: string): Promise<boolean> {
+    const found = await recogniseAt(env, address, [driver], signal, QUICK_TIMEOUT_MS).catch(() => null);
+    return found?.identity.serial === serial;
+  }
+
+  async function askOnSetupNetwork(): Promise<JoinState | null> {
+    // Back on the home network, the setup address is often the router's.
+    if (!(await answersAt(setupAddress))) return null;
     // Until the password has arrived, the state on offer is the outcome of the last try.
     delivered ||= (await setup.join(http, ssid, password).catch(silence)) !== null;
-    const join: JoinState | null = delivered ? await setup.readJoinState(http).catch(silence) : null;
+    return delivered ? setup.readJoinState(http).catch(silence) : null;
+  }
+
+  async function findAtHome(): Promise<string | null> {
+    if (homeAddress && (await answersAt(homeAddress))) return homeAddress;
+    if (serial === null) return null;
+    const { subnet, ssid: phoneIsOn } = await currentNetwork(env.lan);
+    const isHome = subnet !== null && (phoneIsOn === ssid || !setupAddress.startsWith(`${subnet}.`));
+    return findRobot(env, { driver, serial, sweep: isHome ? { subnet, ports: driver.ports } : null, signal });
+  }
+
+  while (!signal.aborted) {
+    const join = await askOnSetupNetwork();
     if (join?.state === 'wrong_password' || join?.state === 'network_not_found')
       return { problem: join.state };
     if (join?.state === 'joined' && join.address) homeAddress = toLocalAddress(join.address);
-
-    if (join?.state !== 'joining') {
-      const told =
-        homeAddress &&
-        (await recogniseAt(env, homeAddress, [driver], signal, QUICK_TIMEOUT_MS).catch(() => null));
-      if (told && told.identity.serial === identity.serial) return { address: told.address };
-      const { subnet } = await currentNetwork(env.lan);
-      const sweep =
-        subnet === null || setupAddress.startsWith(`${subnet}.`) ? null : { subnet, ports: driver.ports };
-      const address =
-        identity.serial && (await findRobot(env, { driver, serial: identity.serial, sweep, signal }));
-      if (address && address !== setupAddress) return { address };
-    }
-    await sleep(env.clock, PAUSE_MS, signal);
+    const address = join?.state === 'joining' ? null : await findAtHome();
+    if (address && address !== setupAddress) return { address };
+    await pause();
   }
   return { problem: 'timeout' };
 }
