@@ -1,0 +1,13 @@
+import fc from 'fast-check';
+
+const AWKWARD = [
+  ...[' ', '\n', '\t', '\u00A0', '\u0000', '\u202E', '\u2066', '\uFEFF', '\u200B', '\u200D', '\uFE0F'],
+  ...['e', '\u0301', '\u1100', '\u1161', '\uD83D', '\uDE00', '👨‍👩‍👧', '🇩', '"', '\\', '%', '+', '&', '#', '?'],
+];
+
+/** Whatever can end up in the name field, with the characters that tidying and encoding trip over. */
+export const typedName: fc.Arbitrary<string> = fc.string({
+  unit: fc.oneof(fc.constantFrom(...AWKWARD), fc.string({ unit: 'binary', minLength: 1, maxLength: 1 })),
+  maxLength: 40,
+  size: 'max',
+});
