@@ -7,7 +7,7 @@ it('tidies what people type', () => {
     robot,
   ]);
   expect(readOptions([...robots, '--port=9000', '--simulate', 'Robart', '--reset'])).toEqual({
-    robots: ['robot.local:8080', '127.0.0.2:80', 'localhost:80'],
+    robots: ['robot.local:8080', '127.0.0.2:80', '127.0.0.1:80'],
     port: 9000,
     family: 'robart',
     reset: true,
@@ -23,7 +23,7 @@ it.each([
   [['--simulate', 'toaster'], 'reference, valetudo, robart'],
   [['--robot', ''], 'plain HTTP address'],
   [['--robot', 'https://robot.local'], 'plain HTTP address'],
-  [['--robot', 'robot.local/api'], 'plain HTTP address'],
+  [['--robot', 'robot.example'], 'local network'],
   [['--robot', 'robot.local:99999'], 'plain HTTP address'],
   [['--robot', '192.168.4.1'], 'setup address'],
 ])('explains %j', (args, reason) => {

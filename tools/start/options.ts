@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { toLocalAddress } from '@/lib/link/address';
 import { ROBOT_FAMILIES, type RobotFamily } from '@/lib/robot/model';
 import { isSetupAddress } from '../server/reachable-robots';
 import { UsageError } from '../usage-error';
@@ -41,12 +42,13 @@ function readFamily(typed: string): RobotFamily {
 function readRobotAddress(typed: string): string {
   if (typed.includes('@'))
     throw new UsageError('--robot takes no user name or password. The app asks for them.');
-  const text = `http://${typed.trim().replace(/^http:\/\//i, '')}`;
-  const url = URL.canParse(text) ? new URL(text) : null;
-  if (!url || url.href !== `${url.origin}/` || url.port === '0') {
-    throw new UsageError(`--robot takes a plain HTTP address such as 192.168.1.20:80, not "${typed}".`);
+  // By the app's own rule, so that what is typed there is what is forwarded here.
+  const address = toLocalAddress(typed);
+  if (!address) {
+    throw new UsageError(
+      `--robot takes a plain HTTP address on the local network, such as 192.168.1.20:80, not "${typed}".`,
+    );
   }
-  const address = `${url.hostname}:${url.port || 80}`;
   if (isSetupAddress(address)) {
     throw new UsageError(
       `${address} is a robot's setup address, which here always means the simulator. Name the robot's address on your home network.`,
