@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { ROBOT_FAMILIES, type RobotFamily } from '@/lib/robot/model';
 import { MINUTE_MS } from '@/lib/util/clock';
@@ -100,6 +100,15 @@ describe.each(ROBOT_FAMILIES)('the name of a %s robot', (family) => {
     expect(
       wire.requests.filter(({ method, path }) => `${method} ${path}`.includes(NAME_CALL[family])),
     ).toEqual([]);
+  });
+
+  it('is settled when two phones send theirs at the same moment', async () => {
+    const { clock, device, phone, other, names } = await twoPhones(family);
+    for (const actor of [phone, other]) actor.setWifi(false);
+    await Promise.all([phone.session(device).rename('Ada'), other.session(device).rename('Bo')]);
+    for (const actor of [phone, other]) actor.setWifi(true);
+    await clock.advance(MINUTE_MS);
+    expect(new Set(names()).size).toBe(1);
   });
 
   it('is settled between two phones, whatever they do', async () => {

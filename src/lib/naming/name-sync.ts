@@ -51,7 +51,10 @@ export class NameSync {
       if (!failedAs(error, 'refused', 'not_found')) throw error;
       return null;
     };
-    const stored = client.capabilities.holdsName ? await client.setName(name).catch(refused) : null;
+    const offer = async (): Promise<string | null> =>
+      client.capabilities.holdsName ? client.setName(name).catch(refused) : null;
+    // What was read back may be another phone's rename of the same moment. A robot's own doing happens twice.
+    const stored = (await offer()) === name ? name : await offer();
     // After a refusal, the name that the robot keeps is not news from another phone.
     const nameLastRead = stored ?? this.slot.get().sighting!.status.name;
     const outcome = stored === name ? 'shared' : 'phone_only';

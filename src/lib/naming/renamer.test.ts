@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readName } from '@/lib/robot/name';
 import { MINUTE_MS } from '@/lib/util/clock';
