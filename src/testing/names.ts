@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const AWKWARD = [
   ...[' ', '\n', '\t', '\u00A0', '\u0000', '\u202E', '\u2066', '\uFEFF', '\u200B', '\u200D', '\uFE0F'],

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { ROBOT_FAMILIES, type RobotFamily, type RobotStatus } from '@/lib/robot/model';
 import { MISHAP_KINDS } from '@/lib/stand-in/device';
