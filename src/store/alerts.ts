@@ -14,12 +14,15 @@ import { dismissToast, showToast, type ToastContent } from './toasts';
 
 type RobotAnnouncement = Exclude<Announcement, { kind: 'storage' }>;
 
+/** `body` is for a notification only: a toast is one tap from the whole message. */
+type Wording = ToastContent & { body?: string };
+
 function alertId(kind: string, robotId: string, id = ''): string {
   return JSON.stringify([kind, robotId, id]);
 }
 
 /** The words for an announcement as things stand now; null where there is nothing to say. */
-function wordingOf(household: Household, announcement: RobotAnnouncement): ToastContent | null {
+function wordingOf(household: Household, announcement: RobotAnnouncement): Wording | null {
   const { robots, settings } = household.store.getState();
   const robot = robots.get(announcement.robotId);
   if (!robot) return null;
@@ -31,14 +34,14 @@ function wordingOf(household: Household, announcement: RobotAnnouncement): Toast
       return {
         tone: eventTone(row),
         title: messageText.fromRobot(name, eventTitle(row)),
-        detail: faultDetail(row),
+        body: faultDetail(row),
       };
     }
     case 'run': {
       const run = robot.history.runs.findLast(({ id }) => id === announcement.id);
       if (!run || (settings.problemsOnly && run.result !== 'error')) return null;
       const title = messageText.fromRobot(name, runOutcomeText(run, isAreaApproximate(robot.profile)));
-      return { tone: RUN_RESULT_LOOK[run.result].tone, title, detail: RUN_KIND_TEXT[run.kind] };
+      return { tone: RUN_RESULT_LOOK[run.result].tone, title, body: RUN_KIND_TEXT[run.kind] };
     }
     case 'away': {
       const { lines, tone } = awaySummary(robot, settings.problemsOnly);
@@ -97,7 +100,7 @@ export function deliver(household: Household, announcement: Announcement): void 
   }
 
   const id = alertId(kind, robotId, target.id);
-  const content = (): ToastContent | null => wordingOf(household, announcement);
+  const content = (): Wording | null => wordingOf(household, announcement);
   const toast = (): void => {
     // That robot's Home shows the summary as a card of its own.
     if (kind !== 'away' || !household.isWatching(robotId))
@@ -110,9 +113,19 @@ export function deliver(household: Household, announcement: Announcement): void 
       if (!(await notifier.isAllowed())) return toast();
       const wording = content();
       if (wording)
-        await notifier.show({ id, title: wording.title, body: wording.detail ?? '', data: target });
+        await notifier.show({
+          id,
+          title: wording.title,
+          body: wording.body ?? wording.detail ?? '',
+          data: target,
+        });
     } catch {
       toast();
     }
   });
+}
+
+/** A toast has done its job once its message is open. */
+export function dismissEventToast(robotId: string, eventId: string): void {
+  dismissToast(alertId('event', robotId, eventId));
 }

@@ -1,13 +1,14 @@
 import type { RobotState } from '@/lib/household/robot-state';
+import { plausibleTime } from '@/lib/history/merge';
 import { isEpisode, type EpisodeRow } from '@/lib/messages/episodes';
 import { needsPerson, severityRank } from '@/lib/robot/faults';
 import type { EventType, RobotStatus } from '@/lib/robot/model';
 import type { EventRow } from '@/lib/storage/record-schemas';
 import type { Tone } from '@/theme/palette';
 import { faultTitle, faultTone } from './faults';
-import { formatClock, formatMoment } from './format';
+import { formatMoment } from './format';
 import { isAreaApproximate, runOutcomeText } from './runs';
-import { counted, words } from './words';
+import { counted } from './words';
 
 const ACTIVITY_TEXT = new Map([
   ['paused', 'Paused'],
@@ -48,9 +49,18 @@ export function episodeSpanText({ at, episode }: EpisodeRow, day: number): strin
   return `${formatMoment(at, day)}, ${end}${count > 1 ? ` · ${count} times` : ''}`;
 }
 
-export function eventTimeText(row: EventRow, repeats: number): string {
-  if (isEpisode(row)) return episodeSpanText(row, row.at ?? Date.now());
-  return `${row.at === null ? words.timeUnknown : formatClock(row.at)}${repeats > 1 ? ` · ${repeats} times` : ''}`;
+/** The robot's own latest words, and their row. For a robot with none, the latest row speaks. */
+export function latestMessageOf(
+  { sighting, history }: RobotState,
+  now: number,
+): { text: string; at: number | null; eventId?: string } | null {
+  const { message, messageAt = null } = sighting?.status ?? {};
+  const row = history.events.findLast(({ text }) => !message || text === message);
+  if (message)
+    return { text: message, at: plausibleTime(messageAt, now) ?? row?.at ?? null, eventId: row?.id };
+  if (!row) return null;
+  if (row.episode?.open !== false) return { text: eventTitle(row), at: row.at, eventId: row.id };
+  return { text: `Cleared: ${eventTitle(row)}`, at: row.episode.clearedAt, eventId: row.id };
 }
 
 const MAX_SUMMARY_PROBLEMS = 3;
@@ -112,8 +122,8 @@ export function cleaningOutlook({ state, run }: RobotStatus, live: boolean): str
 export const messageText = {
   title: 'Message',
   away: 'While you were away',
-  awayOf: (name: string): string => `${name}: while you were away`,
-  fromRobot: (name: string, title: string): string => `${name}: ${title}`,
+  awayOf: (name: string): string => `${name} · While you were away`,
+  fromRobot: (name: string, title: string): string => `${name} · ${title}`,
   repeated: (title: string, count: number): string => (count > 1 ? `${title} (${count} times)` : title),
   since: (at: number | null, now: number): string =>
     at === null ? 'Start time unknown' : `Since ${formatMoment(at, now)}`,
@@ -123,7 +133,6 @@ export const messageText = {
   code: 'Code',
   resume: 'Fixed it, resume cleaning',
   done: 'Done',
-  showInHistory: 'Show in History',
   gone: 'This message is no longer kept',
   goneHint: 'It has cleared, or newer messages have taken its place.',
 };

@@ -70,8 +70,10 @@ export const PROOF_TEXT: Record<PairingProof, { heading: string; help: string }>
   },
 };
 
+export const PAIRING_STEP_COUNT = 5;
+
 export const pairingText = {
-  stepOf: (step: number): string => `Step ${step} of 5`,
+  stepOf: (step: number): string => `Step ${step} of ${PAIRING_STEP_COUNT}`,
   prepare: {
     heading: 'Get the robot ready',
     help: 'For a robot that is not on your home Wi-Fi yet.',
@@ -92,6 +94,7 @@ export const pairingText = {
   wifi: {
     heading: 'Choose your home Wi-Fi',
     help: (model: string): string => `Found ${model || 'the robot'}. These are the networks that it can see.`,
+    chooseAnother: 'Choose another network',
     name: 'Wi-Fi name',
     noName: 'Choose a network, or type its name.',
     password: 'Wi-Fi password',
@@ -104,7 +107,7 @@ export const pairingText = {
   join: {
     heading: 'Joining your Wi-Fi',
     help: (ssid: string): string =>
-      `Rejoin your home Wi-Fi, ${ssid}, on this phone if it does not switch back by itself.`,
+      `Rejoin your home Wi-Fi on this phone, if it does not switch back to “${ssid}” by itself.`,
     working: 'Waiting for the robot to appear. This can take a minute and a half.',
   },
   existing: {

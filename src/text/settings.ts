@@ -1,5 +1,6 @@
 export const settingsText = {
   title: 'Settings',
+  noRobotHint: 'Add a robot to see its settings.',
   robot: 'Robot',
   model: 'Model',
   firmware: 'Firmware version',

@@ -28,6 +28,8 @@ export interface Palette extends Record<Tone, ToneColors> {
   primary: string;
   danger: string;
   onSolid: string;
+  /** The drawn robot's shell. */
+  robot: { top: string; side: string; trim: string; glass: string };
 }
 
 function tone(fill: string, text: string): ToneColors {
@@ -45,6 +47,7 @@ const shared = {
 export const LIGHT: Palette = {
   ...shared,
   isDark: false,
+  robot: { top: '#FFFFFF', side: '#DDE2E9', trim: '#BFC7D1', glass: '#2A2F36' },
   page: '#EEF1F4',
   card: '#FFFFFF',
   inset: '#E6EAEF',
@@ -64,6 +67,7 @@ export const LIGHT: Palette = {
 const DARK: Palette = {
   ...shared,
   isDark: true,
+  robot: { top: '#3A414B', side: '#2A2F36', trim: '#535C68', glass: '#0D1013' },
   page: '#14181C',
   card: '#1D2126',
   inset: '#2A2F36',

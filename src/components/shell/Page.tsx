@@ -9,7 +9,7 @@ import { ToastStack } from './ToastStack';
 
 interface Props {
   header: ReactNode;
-  /** The main actions: pinned above the keyboard, unless the text is so large that they would fill the screen. */
+  /** The main actions. Like the header they are pinned, unless the text is so large that they would fill the screen. */
   footer?: ReactNode;
   /** For content that fills the page and scrolls or pans by itself. Toasts then lie over its foot. */
   fixed?: boolean;
@@ -24,7 +24,7 @@ export function Page({ header, footer, fixed, pushed, children }: Props): ReactE
   const insets = useSafeAreaInsets();
   const largeText = useLargeText();
   const padding = { paddingTop: insets.top, paddingBottom: pushed ? insets.bottom : 0 };
-  const pinsFooter = fixed || !largeText;
+  const pinsEnds = fixed || !largeText;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -32,7 +32,7 @@ export function Page({ header, footer, fixed, pushed, children }: Props): ReactE
       style={[layout.fill, { backgroundColor: page }]}
     >
       <View style={[styles.column, padding]}>
-        {header}
+        {pinsEnds && header}
         {fixed ? (
           <View style={layout.fill}>
             {children}
@@ -47,13 +47,14 @@ export function Page({ header, footer, fixed, pushed, children }: Props): ReactE
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
+              {!pinsEnds && <View style={styles.unpadded}>{header}</View>}
               {children}
-              {!pinsFooter && footer}
+              {!pinsEnds && footer}
             </ScrollView>
             <ToastStack />
           </>
         )}
-        {pinsFooter && footer ? <View style={styles.footer}>{footer}</View> : null}
+        {pinsEnds && footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -69,5 +70,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.tile,
   },
   footer: { gap: space.tile, paddingHorizontal: space.page, paddingTop: space.xs, paddingBottom: space.tile },
+  unpadded: { marginHorizontal: -space.page },
   overFoot: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

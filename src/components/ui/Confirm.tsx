@@ -7,7 +7,6 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconWell } from './Card';
 import { Column, layout, Row } from './Layout';
-import { Overlay } from './Overlay';
 
 interface Props {
   icon: LucideIcon;
@@ -19,6 +18,7 @@ interface Props {
   onCancel(): void;
 }
 
+/** The inside of an `Overlay` that asks before something is destroyed. */
 export function Confirm({
   icon,
   question,
@@ -28,7 +28,7 @@ export function Confirm({
   onCancel,
 }: Props): ReactElement {
   return (
-    <Overlay label={question} anchor="center" onClose={onCancel}>
+    <>
       <Column gap={space.sm} style={styles.text}>
         <Row style={styles.medallion}>
           <IconWell icon={icon} tone="red" large />
@@ -44,7 +44,7 @@ export function Confirm({
         <Button label={words.cancel} onPress={onCancel} style={layout.share} />
         <Button label={confirmLabel} look="danger" onPress={onConfirm} style={layout.share} />
       </Row>
-    </Overlay>
+    </>
   );
 }
 

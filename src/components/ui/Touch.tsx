@@ -6,7 +6,12 @@ import { PRESS, touchStyles, type TouchProps } from './touch-style';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** Everything that can be tapped: at least a thumb high, and it shrinks under the finger. */
-export function Touch({ style, role = 'button', ...props }: TouchProps): ReactElement {
+export function Touch({
+  style,
+  role = 'button',
+  dimsWhenDisabled = true,
+  ...props
+}: TouchProps): ReactElement {
   const [pressed] = useState(() => new Animated.Value(0));
   const reducedMotion = useReducedMotion();
   const animate = (toValue: number, duration: number) => () =>
@@ -22,7 +27,12 @@ export function Touch({ style, role = 'button', ...props }: TouchProps): ReactEl
       role={role}
       onPressIn={animate(1, PRESS.inMs)}
       onPressOut={animate(0, PRESS.outMs)}
-      style={[touchStyles.target, style, feedback, props.disabled && touchStyles.disabled]}
+      style={[
+        touchStyles.target,
+        style,
+        feedback,
+        props.disabled && dimsWhenDisabled && touchStyles.disabled,
+      ]}
     />
   );
 }

@@ -4,7 +4,12 @@ import { useReducedMotion } from './motion';
 import { PRESS, touchStyles, type TouchProps } from './touch-style';
 
 /** A browser has no native animation driver, so the press is a CSS transition. */
-export function Touch({ style, role = 'button', ...props }: TouchProps): ReactElement {
+export function Touch({
+  style,
+  role = 'button',
+  dimsWhenDisabled = true,
+  ...props
+}: TouchProps): ReactElement {
   const down = useReducedMotion() ? styles.dimmed : styles.shrunk;
   return (
     <Pressable
@@ -15,7 +20,7 @@ export function Touch({ style, role = 'button', ...props }: TouchProps): ReactEl
         styles.rest,
         style,
         pressed && down,
-        props.disabled && touchStyles.disabled,
+        props.disabled && dimsWhenDisabled && touchStyles.disabled,
       ]}
     />
   );

@@ -10,7 +10,7 @@ export type TimelineRow =
   | { kind: 'event'; key: string; at: number | null; event: EventRow; repeats: number };
 
 const runKey = (id: string): string => `run ${id}`;
-export const eventKey = (id: string): string => `event ${id}`;
+const eventKey = (id: string): string => `event ${id}`;
 
 /** Runs and events as one list, newest first by the log's own order. */
 export function timelineOf(

@@ -1,0 +1,24 @@
+// These ship only as ES modules.
+const ES_MODULES = 'uuid|';
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/native/setup.ts'],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^@/(.*)$': '<rootDir>/src/$1',
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULES}`),
+    ),
+  };
+}
+
+module.exports = { testTimeout: 180_000, projects: [project('ios'), project('android')] };

@@ -1,0 +1,17 @@
+import List from 'lucide-react-native/icons/list';
+import type { ReactElement } from 'react';
+import { HistoryScreen } from '@/components/history/HistoryScreen';
+import { NoRobotPage } from '@/components/shell/NoRobotPage';
+import { RobotScope } from '@/store/robot';
+import { EMPTY_HISTORY_TEXT } from '@/text/history';
+import { words } from '@/text/words';
+
+export default function HistoryRoute(): ReactElement {
+  return (
+    <RobotScope
+      otherwise={<NoRobotPage tab={words.tabs.history} icon={List} {...EMPTY_HISTORY_TEXT.noRobot} />}
+    >
+      <HistoryScreen />
+    </RobotScope>
+  );
+}

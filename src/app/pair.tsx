@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { PairingScreen } from '@/components/pairing/PairingScreen';
+
+export default function PairRoute(): ReactElement {
+  const { robot } = useLocalSearchParams<{ robot?: string }>();
+  return <PairingScreen knownRobotId={robot} />;
+}

@@ -1,0 +1,7 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Gallery } from '@/components/gallery/Gallery';
+
+export default function WidgetsRoute(): ReactElement {
+  return __DEV__ ? <Gallery /> : <Redirect href="/" />;
+}

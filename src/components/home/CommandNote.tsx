@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Strip } from '@/components/ui/Strip';
+import { blockerOf } from '@/lib/link/controls';
+import { useRobot, useSession } from '@/store/robot';
+import { useSpoken } from '@/store/spoken';
+import { commandProblemText, TRY_AGAIN } from '@/text/commands';
+
+/** Why the last command did not work, right above the buttons. Trying again is always the user's own tap. */
+export function CommandNote(): ReactElement | null {
+  const { commander } = useSession();
+  const command = useRobot((robot) => robot.command);
+  const canRepeat = useRobot(
+    (robot) => robot.command !== null && blockerOf(robot.command.type, robot) === null,
+  );
+  const note = command && commandProblemText(command);
+  useSpoken(note?.title, note?.title);
+  if (!note) return null;
+  const { type, problem } = command;
+  // A spot is tried again from the map, where its pin is.
+  const repeat = canRepeat && type !== 'spot' && problem?.kind !== 'battery_low' && (
+    <Button label={TRY_AGAIN} onPress={() => void commander.order({ type })} />
+  );
+  return (
+    <Strip testID="command-note" tone="amber" {...note} onDismiss={() => commander.dismissProblem()}>
+      {repeat}
+    </Strip>
+  );
+}

@@ -1,0 +1,131 @@
+import type { LucideIcon } from 'lucide-react-native';
+import HousePlug from 'lucide-react-native/icons/house-plug';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import StepForward from 'lucide-react-native/icons/step-forward';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
+import { Touch } from '@/components/ui/Touch';
+import { blockerOf, isUnderWay } from '@/lib/link/controls';
+import { stateAllows } from '@/lib/robot/command-rules';
+import type { CommandType } from '@/lib/robot/model';
+import { useRobot, useSession } from '@/store/robot';
+import { COMMAND_LABEL } from '@/text/commands';
+import { whyStartIsOff } from '@/text/home';
+import { DISABLED_OPACITY, radius, size, space } from '@/theme/metrics';
+import { usePalette } from '@/theme/palette';
+import { useLargeText } from '@/theme/typography';
+
+type TileCommand = Exclude<CommandType, 'spot'>;
+
+const ICONS: Record<TileCommand, LucideIcon> = {
+  start: Play,
+  pause: Pause,
+  resume: StepForward,
+  stop: Square,
+  dock: HousePlug,
+};
+
+export function ControlTiles(): ReactElement {
+  const largeText = useLargeText();
+  const canResume = useRobot(({ sighting }) => sighting !== null && stateAllows('resume', sighting.status));
+  return (
+    <Column gap={space.tile}>
+      <View style={[styles.tiles, !largeText && styles.sideBySide]}>
+        <Tile type={canResume ? 'resume' : 'pause'} stacked={largeText} />
+        <Tile type="stop" stacked={largeText} />
+        <Tile type="dock" stacked={largeText} />
+      </View>
+      <StartTile />
+    </Column>
+  );
+}
+
+function TileIcon({ type, iconSize }: { type: TileCommand; iconSize: number }): ReactElement {
+  const { blue } = usePalette();
+  const waiting = useRobot(({ command }) => isUnderWay(command) && command.type === type);
+  if (!waiting) return <Icon glyph={ICONS[type]} ink="blue" size={iconSize} />;
+  return <ActivityIndicator aria-hidden color={blue.text} style={{ width: iconSize, height: iconSize }} />;
+}
+
+function Tile({ type, stacked }: { type: TileCommand; stacked: boolean }): ReactElement {
+  const { glass, outline } = usePalette();
+  const { commander } = useSession();
+  const blocked = useRobot((robot) => blockerOf(type, robot) !== null);
+  return (
+    <Touch
+      disabled={blocked}
+      onPress={() => void commander.order({ type })}
+      style={[
+        styles.tile,
+        stacked ? styles.wideTile : styles.narrowTile,
+        { backgroundColor: glass, borderColor: outline },
+      ]}
+    >
+      <TileIcon type={type} iconSize={20} />
+      <AppText variant="label" centered>
+        {COMMAND_LABEL[type]}
+      </AppText>
+    </Touch>
+  );
+}
+
+function StartTile(): ReactElement {
+  const { mainWash, blue, glass, outline } = usePalette();
+  const { commander } = useSession();
+  const whyOff = useRobot((robot) => {
+    const blocker = blockerOf('start', robot);
+    return blocker && whyStartIsOff(blocker, robot.sighting?.status.state);
+  });
+  const colors = whyOff
+    ? { backgroundColor: glass, borderColor: outline }
+    : { backgroundColor: mainWash, borderColor: blue.border };
+  return (
+    <Touch
+      aria-label={COMMAND_LABEL.start}
+      accessibilityHint={whyOff ?? undefined}
+      disabled={whyOff !== null}
+      dimsWhenDisabled={false}
+      onPress={() => void commander.order({ type: 'start' })}
+      style={[styles.start, colors]}
+    >
+      <View style={[styles.startLabel, whyOff !== null && styles.off]}>
+        <TileIcon type="start" iconSize={28} />
+        <AppText variant="tile">{COMMAND_LABEL.start}</AppText>
+      </View>
+      {whyOff && (
+        <AppText variant="small" ink="secondary" centered>
+          {whyOff}
+        </AppText>
+      )}
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: space.tile },
+  sideBySide: { flexDirection: 'row' },
+  tile: {
+    minHeight: size.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radius.md,
+  },
+  narrowTile: { flex: 1, gap: 5 },
+  wideTile: { flexDirection: 'row', gap: 12 },
+  start: {
+    minHeight: size.mainTile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.lg,
+  },
+  startLabel: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  off: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,59 @@
+import { useFocusEffect } from 'expo-router';
+import { lazy, Suspense, useCallback, useState, type ReactElement } from 'react';
+import { Page } from '@/components/shell/Page';
+import { isCleaning } from '@/lib/robot/command-rules';
+import { useHeadline } from '@/store/headline';
+import { useHousehold } from '@/store/household';
+import { useIsConnected, useRobot } from '@/store/robot';
+import { Banners } from './Banners';
+import { CommandNote } from './CommandNote';
+import { ControlTiles } from './ControlTiles';
+import { HomeHeader } from './HomeHeader';
+import { RobotFigure } from './RobotFigure';
+import { StatusCard } from './StatusCard';
+
+// The sheet brings the form library, which Home does not need in order to show a status.
+const RobotSheet = lazy(() =>
+  import('@/components/naming/RobotSheet').then(({ RobotSheet: sheet }) => ({ default: sheet })),
+);
+
+export function HomeScreen(): ReactElement {
+  const household = useHousehold();
+  const [sheetIsOpen, setSheetOpen] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      household.setHomeShown(true);
+      return () => household.setHomeShown(false);
+    }, [household]),
+  );
+  return (
+    <Page
+      header={<HomeHeader onOpenSheet={() => setSheetOpen(true)} />}
+      footer={
+        <>
+          <CommandNote />
+          <ControlTiles />
+        </>
+      }
+    >
+      <Banners />
+      <LiveFigure />
+      <StatusCard />
+      {sheetIsOpen && (
+        <Suspense>
+          <RobotSheet onClose={() => setSheetOpen(false)} />
+        </Suspense>
+      )}
+    </Page>
+  );
+}
+
+function LiveFigure(): ReactElement {
+  const live = useIsConnected();
+  const { tone } = useHeadline();
+  const scene = useRobot(({ sighting }) => {
+    if (sighting?.status.state === 'charging') return 'dock';
+    return live && sighting && isCleaning(sighting.status) ? 'cleaning' : 'floor';
+  });
+  return <RobotFigure tone={tone === 'neutral' && live ? 'blue' : tone} scene={scene} faded={!live} />;
+}

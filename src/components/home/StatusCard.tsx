@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/Marks';
+import { Touch } from '@/components/ui/Touch';
+import { useHeadline } from '@/store/headline';
+import { useNow } from '@/store/now';
+import { useIsConnected, useRobot } from '@/store/robot';
+import { useSpoken } from '@/store/spoken';
+import { formatMoment } from '@/text/format';
+import { homeText, progressText, stateText } from '@/text/home';
+import { latestMessageOf } from '@/text/messages';
+import { space } from '@/theme/metrics';
+import { usePalette } from '@/theme/palette';
+
+export function StatusCard(): ReactElement {
+  const palette = usePalette();
+  const live = useIsConnected();
+  const { sentence, tone, topic } = useHeadline();
+  const state = useRobot(({ sighting }) => stateText(sighting?.status.state, live));
+  const percent = useRobot(({ sighting }) => sighting?.status.run?.progressPercent ?? null);
+  const progress = useRobot(
+    ({ sighting, profile }) =>
+      sighting?.status.run &&
+      progressText(sighting.status.run, profile.capabilities?.progress === 'estimate'),
+  );
+  // Faults and outcomes are read out by their alerts.
+  useSpoken(topic, topic === 'fault' ? undefined : topic === 'outcome' ? state : sentence);
+  return (
+    <Card style={styles.card}>
+      <Column gap={space.tile} style={styles.now}>
+        <Row gap={space.tile}>
+          <View style={[styles.rail, { backgroundColor: palette[tone].fill }]} />
+          <Column grow>
+            <Row wrap gap={0} style={styles.spread}>
+              <AppText testID="robot-state" variant="dialog">
+                {state}
+              </AppText>
+              {!!progress && (
+                <AppText testID="run-progress" variant="mono" ink="secondary">
+                  {progress}
+                </AppText>
+              )}
+            </Row>
+            <AppText testID="headline" ink="secondary" numberOfLines={6}>
+              {sentence}
+            </AppText>
+          </Column>
+        </Row>
+        {percent !== null && <ProgressBar percent={percent} tone={tone} label={homeText.progress} />}
+      </Column>
+      <LatestMessage />
+    </Card>
+  );
+}
+
+function LatestMessage(): ReactElement | null {
+  const { divider } = usePalette();
+  const now = useNow();
+  const message = useRobot(useShallow((robot) => latestMessageOf(robot, now)));
+  if (!message) return null;
+  return (
+    <Touch
+      testID="latest-message"
+      onPress={() =>
+        router.navigate({ pathname: '/history', params: { focus: message.eventId ?? 'newest' } })
+      }
+      style={[styles.message, { borderColor: divider }]}
+    >
+      <Icon glyph={MessageSquare} ink="faint" size={16} />
+      <Row grow wrap gap={0} style={styles.spread}>
+        <AppText variant="small" numberOfLines={2} style={styles.messageText}>
+          {message.text}
+        </AppText>
+        {message.at !== null && (
+          <AppText variant="mono" ink="faint">
+            {formatMoment(message.at, now)}
+          </AppText>
+        )}
+      </Row>
+      <Icon glyph={ChevronRight} ink="faint" size={16} />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  now: { padding: space.card },
+  rail: { width: 4, borderRadius: 2, alignSelf: 'stretch' },
+  spread: { justifyContent: 'space-between', columnGap: space.sm },
+  message: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.card,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+  },
+  messageText: { flexGrow: 1, flexBasis: 130 },
+});
