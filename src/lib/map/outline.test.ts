@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { coverageOf, readFloor } from '@/lib/drivers/valetudo/map-answer';
 import type { FloorMap, GridFrame } from '@/lib/robot/model';

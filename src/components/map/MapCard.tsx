@@ -1,0 +1,160 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Scan from 'lucide-react-native/icons/scan';
+import { useImperativeHandle, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { toScreen, zoomed } from '@/lib/map/camera';
+import { markersAround, type Marker } from '@/lib/map/markers';
+import { floorOutline } from '@/lib/map/outline';
+import type { FloorMap, Point } from '@/lib/robot/model';
+import { useNow } from '@/store/now';
+import { mapText, spotText } from '@/text/map';
+import { size, space } from '@/theme/metrics';
+import { usePalette } from '@/theme/palette';
+import { Anchored } from './Anchored';
+import { MapLegend } from './MapLegend';
+import { MapSurface } from './MapSurface';
+import { MarkerButton } from './MarkerButton';
+import { RobotMark } from './RobotMark';
+import { DockSymbol, PinSymbol, PlaceSymbol } from './Symbols';
+import { useMapCamera } from './use-map-camera';
+import { useViewSize } from './use-view-size';
+
+const ZOOM_STEP = 1.8;
+
+export interface MapHandle {
+  middle(): Point;
+  /** Shifts the map where `place` lies below `windowY`, the top of a sheet. */
+  keepAbove(place: Point, windowY: number): void;
+}
+
+interface Props {
+  ref?: Ref<MapHandle>;
+  title: string;
+  subtitle?: string;
+  map: FloorMap;
+  bits: Uint8Array | null;
+  markers: Marker[];
+  selectedId?: string;
+  /** Gives the marker that was tapped, then those right beside it. */
+  onMarkers(markers: Marker[]): void;
+  showsRobot: boolean;
+  inScrollingPage: boolean;
+  /** A place to zoom in on and ring. */
+  focus?: Point | null;
+  pin?: { place: Point; reachable: boolean } | null;
+  onHold?: (place: Point) => void;
+  /** While it is given, a tap anywhere goes here, and not to a marker. */
+  onTap?: (place: Point) => void;
+}
+
+export function MapCard({
+  ref,
+  title,
+  subtitle,
+  map,
+  bits,
+  markers,
+  selectedId,
+  onMarkers,
+  showsRobot,
+  inScrollingPage,
+  focus = null,
+  pin,
+  onHold,
+  onTap,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const now = useNow();
+  const [view, frame, measure] = useViewSize();
+  const camera = useMapCamera(floorOutline(map).bounds, view, focus);
+  const { drawn, range, moveTo } = camera;
+
+  useImperativeHandle(ref, () => ({
+    middle: () => ({ x: drawn.x, y: drawn.y }),
+    keepAbove: (place, windowY) =>
+      frame.current?.measureInWindow((_left, top) => {
+        const lowest = Math.max(windowY - top - space.lg, size.target);
+        const hiddenBy = toScreen(drawn, view, place).y - lowest;
+        if (hiddenBy > 1) moveTo({ ...drawn, y: drawn.y + hiddenBy / drawn.scale });
+      }),
+  }));
+  const zoomBy = (factor: number): void => {
+    const next = zoomed(drawn, view, range, toScreen(drawn, view, drawn), factor);
+    moveTo(next.scale > range.minScale ? next : null);
+  };
+
+  return (
+    <Card style={styles.card}>
+      <Row gap={0} wrap style={[styles.bar, { borderColor: palette.divider }]}>
+        <Column style={styles.caption}>
+          <AppText variant="row">{title}</AppText>
+          {!!subtitle && (
+            <AppText variant="mono" ink="secondary">
+              {subtitle}
+            </AppText>
+          )}
+        </Column>
+        <Row gap={0}>
+          <IconButton icon={Minus} label={mapText.zoomOut} onPress={() => zoomBy(1 / ZOOM_STEP)} />
+          <IconButton icon={Plus} label={mapText.zoomIn} onPress={() => zoomBy(ZOOM_STEP)} />
+          <IconButton icon={Scan} label={mapText.fit} onPress={() => moveTo(null)} />
+        </Row>
+      </Row>
+      <View
+        ref={frame}
+        testID="map-view"
+        onLayout={measure}
+        style={[styles.frame, inScrollingPage && styles.tall]}
+      >
+        {view.width > 0 && (
+          <MapSurface {...{ map, bits, camera, inScrollingPage, onHold, onTap }}>
+            {focus && (
+              <Anchored camera={camera} at={focus} label={mapText.place} testID="map-place">
+                <PlaceSymbol palette={palette} size={72} />
+              </Anchored>
+            )}
+            {map.dock && (
+              <Anchored camera={camera} at={map.dock} label={mapText.dock} testID="map-dock">
+                <DockSymbol palette={palette} size={28} />
+              </Anchored>
+            )}
+            {showsRobot && <RobotMark camera={camera} />}
+            {markers.map((marker) => (
+              <MarkerButton
+                key={marker.id}
+                {...{ camera, marker, now }}
+                selected={marker.id === selectedId}
+                disabled={onTap !== undefined}
+                onPress={() => onMarkers(markersAround(marker, markers, size.target / 2 / drawn.scale))}
+              />
+            ))}
+            {pin && (
+              <Anchored camera={camera} at={pin.place} standing label={spotText.pin} testID="map-pin">
+                <PinSymbol palette={palette} size={40} reachable={pin.reachable} />
+              </Anchored>
+            )}
+          </MapSurface>
+        )}
+      </View>
+      <MapLegend
+        showsRobot={showsRobot}
+        hasDock={map.dock !== null}
+        hasCoverage={bits !== null}
+        markers={markers}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexShrink: 0, padding: 0, gap: 0, overflow: 'hidden' },
+  bar: { paddingLeft: space.card, paddingRight: space.xs, paddingVertical: space.xs, borderBottomWidth: 1 },
+  caption: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
+  frame: { flexGrow: 1, overflow: 'hidden' },
+  tall: { minHeight: 240 },
+});

@@ -1,0 +1,86 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Working } from '@/components/ui/Marks';
+import { Strip } from '@/components/ui/Strip';
+import { blockerOf, isUnderWay } from '@/lib/link/controls';
+import { spotNeedsStop } from '@/lib/robot/command-rules';
+import type { Place } from '@/lib/robot/model';
+import { useRobot, useSession } from '@/store/robot';
+import { showToast } from '@/store/toasts';
+import { COMMAND_LABEL, commandProblemText, underWayText } from '@/text/commands';
+import { spotText, whySpotIsOff } from '@/text/map';
+import { MapSheet } from './MapSheet';
+
+interface Props {
+  place: Place;
+  reachable: boolean;
+  /** Called also once the spot clean has started. */
+  onClose(): void;
+  onRest(windowY: number): void;
+}
+
+export function SpotSheet({ place, reachable, onClose, onRest }: Props): ReactElement {
+  const { commander } = useSession();
+  const command = useRobot((robot) => (robot.command?.type === 'spot' ? robot.command : null));
+  const blocker = useRobot((robot) => blockerOf('spot', robot));
+  const state = useRobot(({ sighting }) => sighting?.status.state);
+  const mustStop = useRobot(
+    ({ link, sighting }) => link.state === 'connected' && !!sighting && spotNeedsStop(sighting.status),
+  );
+  const problem = command && commandProblemText(command);
+
+  const runId = useRobot(({ sighting }) => sighting?.status.run?.id ?? null);
+  const spotRunning = useRobot(({ sighting }) => sighting?.status.run?.kind === 'spot');
+  const [givenUp, setGivenUp] = useState<{ duringRunId: string | null } | null>(null);
+
+  const finish = (): void => {
+    showToast({ id: 'spot', content: () => ({ tone: 'green', title: spotText.started }) });
+    onClose();
+  };
+  const send = async (): Promise<void> => {
+    setGivenUp(null);
+    if (await commander.order({ type: 'spot', place, stopFirst: mustStop })) finish();
+    else setGivenUp({ duringRunId: runId });
+  };
+  // A command that went unanswered may show its effect later, and the pin must not invite a second one.
+  const workedLate = givenUp !== null && command === null && spotRunning && runId !== givenUp.duringRunId;
+  const finishLate = useEffectEvent(finish);
+  useEffect(() => {
+    if (workedLate) finishLate();
+  }, [workedLate]);
+
+  if (!reachable)
+    return (
+      <MapSheet title={spotText.unreachable} onClose={onClose} onRest={onRest}>
+        <AppText ink="secondary">{spotText.unreachableDetail}</AppText>
+      </MapSheet>
+    );
+  return (
+    <MapSheet title={spotText.title} onClose={onClose} onRest={onRest}>
+      {isUnderWay(command) ? (
+        <Working label={underWayText(command)} />
+      ) : (
+        <>
+          {problem && (
+            <View role="alert" aria-live="polite">
+              <Strip tone="amber" {...problem} />
+            </View>
+          )}
+          <AppText ink="secondary">
+            {blocker ? whySpotIsOff(blocker, state) : mustStop ? spotText.stopFirstDetail : spotText.movePin}
+          </AppText>
+        </>
+      )}
+      <Button
+        look={mustStop ? 'danger' : 'main'}
+        icon={mustStop ? undefined : Crosshair}
+        label={mustStop ? spotText.stopFirst : COMMAND_LABEL.spot}
+        disabled={blocker !== null}
+        onPress={() => void send()}
+      />
+    </MapSheet>
+  );
+}
