@@ -1,0 +1,147 @@
+import { useRef, type ReactElement } from 'react';
+import { PixelRatio, StyleSheet, Text, View, type TextStyle, type ViewStyle } from 'react-native';
+import { FloorDrawing } from '@/components/map/FloorDrawing';
+import { DockSymbol, MarkerSymbol } from '@/components/map/Symbols';
+import { fittedCamera, toScreen } from '@/lib/map/camera';
+import type { Marker } from '@/lib/map/markers';
+import { floorOutline } from '@/lib/map/outline';
+import type { RunFloor } from '@/lib/map/run-figures';
+import type { CleaningRun, Point } from '@/lib/robot/model';
+import { dotted } from '@/text/format';
+import { isPlainObstacle, markerTone } from '@/text/map';
+import { reportText, runDateText, runText, type Figures } from '@/text/report';
+import { RUN_KIND_TEXT, RUN_RESULT_LOOK } from '@/text/runs';
+import { MONO, SANS } from '@/theme/fonts';
+import { LIGHT } from '@/theme/palette';
+
+/** The layout is 360 units wide, and comes out 1,080 pixels wide on any screen. */
+const UNIT = 3 / PixelRatio.get();
+const MAP_VIEW = { width: 320 * UNIT, height: 260 * UNIT };
+const MARK = 20 * UNIT;
+
+interface Props {
+  /** Already cleared of anything private. */
+  name: string;
+  run: CleaningRun;
+  floor: RunFloor | null;
+  markers: Marker[];
+  figures: Figures;
+  onReady(view: View): void;
+}
+
+/** The picture that is shared. It ignores the phone's theme and text size, and shows none of the robot's own words. */
+export function ReportImage({ name, run, floor, markers, figures, onReady }: Props): ReactElement {
+  const sheet = useRef<View>(null);
+  return (
+    <View aria-hidden style={styles.backstage}>
+      <View
+        ref={sheet}
+        collapsable={false}
+        testID="report"
+        onLayout={() => onReady(sheet.current!)}
+        style={styles.sheet}
+      >
+        <View>
+          <Line style={styles.kicker}>{reportText.heading}</Line>
+          <Line style={styles.name}>{name}</Line>
+          <Line style={styles.small}>
+            {dotted(runDateText(run.startedAt), RUN_KIND_TEXT[run.kind], RUN_RESULT_LOOK[run.result].label)}
+          </Line>
+        </View>
+        <View style={[styles.card, !floor && styles.tile]}>
+          {floor ? (
+            <ReportMap floor={floor} markers={markers} />
+          ) : (
+            <Line style={styles.small}>{runText.noMap}</Line>
+          )}
+        </View>
+        <View style={styles.tiles}>
+          {[figures.areaM2, figures.durationSec].map(({ label, value }) => (
+            <View key={label} style={[styles.card, styles.tile, styles.half]}>
+              <Line style={styles.small}>{label}</Line>
+              <Line style={styles.figure}>{value}</Line>
+            </View>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function Line({ style, children }: { style: TextStyle; children: string }): ReactElement {
+  return (
+    <Text allowFontScaling={false} style={style}>
+      {children}
+    </Text>
+  );
+}
+
+function ReportMap({
+  floor: { map, coverage },
+  markers,
+}: {
+  floor: RunFloor;
+  markers: Marker[];
+}): ReactElement {
+  const camera = fittedCamera(floorOutline(map).bounds, MAP_VIEW, MARK);
+  const over = (place: Point, rise: number): ViewStyle => {
+    const { x, y } = toScreen(camera, MAP_VIEW, place);
+    return { position: 'absolute', left: x - MARK / 2, top: y - rise };
+  };
+  return (
+    <View style={MAP_VIEW}>
+      <FloorDrawing
+        name="report"
+        map={map}
+        bits={coverage.bits}
+        camera={camera}
+        view={MAP_VIEW}
+        palette={LIGHT}
+      />
+      {map.dock && (
+        <View style={over(map.dock, MARK / 2)}>
+          <DockSymbol palette={LIGHT} size={MARK} />
+        </View>
+      )}
+      {markers.map((marker) => (
+        <View key={marker.id} style={over(marker, MARK)}>
+          <MarkerSymbol
+            palette={LIGHT}
+            size={MARK}
+            tone={markerTone(marker)}
+            plain={isPlainObstacle(marker)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function type(fontFamily: string, points: number, fontWeight: '400' | '700', color: string): TextStyle {
+  return {
+    fontFamily,
+    fontWeight,
+    color,
+    fontSize: points * UNIT,
+    lineHeight: points * 1.4 * UNIT,
+    textAlign: 'left',
+  };
+}
+
+const styles = StyleSheet.create({
+  backstage: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  sheet: { width: 360 * UNIT, padding: 19 * UNIT, gap: 10 * UNIT, backgroundColor: LIGHT.page },
+  card: {
+    borderWidth: UNIT,
+    borderRadius: 16 * UNIT,
+    borderColor: LIGHT.outline,
+    backgroundColor: LIGHT.card,
+  },
+  tiles: { flexDirection: 'row', gap: 10 * UNIT },
+  tile: { paddingHorizontal: 12 * UNIT, paddingVertical: 10 * UNIT },
+  half: { flex: 1 },
+  kicker: type(SANS, 12, '700', LIGHT.blue.text),
+  name: type(SANS, 24, '700', LIGHT.text),
+  small: type(SANS, 12, '400', LIGHT.secondary),
+  figure: type(MONO, 16, '700', LIGHT.text),
+});
