@@ -101,7 +101,12 @@ export class Commander {
     if (command?.problem?.kind === 'battery_low' && batteryAllows(command.type, status))
       slot.set({ command: null });
     if (!sent || !command) return;
-    if (hasWorked(sent.type, sent.before, status)) {
+    // A Stop in the error state may look done from the start, and then only an answer or a change shows it.
+    const provesNothing =
+      !sent.wasAnswered &&
+      status.state === sent.before.state &&
+      hasWorked(sent.type, sent.before, sent.before);
+    if (hasWorked(sent.type, sent.before, status) && !provesNothing) {
       this.forget();
       // In the same turn as the status, so that the screen never shows both "Starting…" and its outcome.
       if (command.step !== 'stopping') slot.set({ command: null });
