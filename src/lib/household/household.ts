@@ -3,11 +3,12 @@ import { currentNetwork } from '@/lib/link/finder';
 import { revokeToken } from '@/lib/link/open-client';
 import { DEFAULT_NAME } from '@/lib/robot/name';
 import { Database } from '@/lib/storage/database';
-import { robotIdsIn, robotKey, SETTINGS_KEY } from '@/lib/storage/keys';
+import { robotIdsIn, SETTINGS_KEY, tokenKey } from '@/lib/storage/keys';
 import { settingsSchema, type Profile, type Settings } from '@/lib/storage/record-schemas';
 import type { Environment } from './environment';
 import { eraseRobot, isHalfRemoved, readProfile, readRobotState } from './robot-records';
 import { RobotSession } from './robot-session';
+import { createRobotSlot } from './robot-slot';
 import type { RobotSlot, RobotState } from './robot-state';
 
 export interface HouseholdState {
@@ -104,9 +105,9 @@ export class Household {
   async adopt(robot: NewRobot, token: string): Promise<boolean> {
     const { env, database } = this;
     await this.erasing;
+    if (this.store.getState().phase !== 'ready') return false;
     if (isHalfRemoved(database, robot.id) && !(await eraseRobot(database, env.secrets, robot.id)))
       return false;
-    const known = this.session(robot.id);
     const blank = {
       name: DEFAULT_NAME,
       nameState: 'unchosen',
@@ -114,8 +115,12 @@ export class Household {
       capabilities: null,
     } as const;
     const network = await currentNetwork(env.lan);
-    const profile = { ...blank, pairedAt: env.clock.now(), ...known?.slot.get().profile, ...robot, network };
-    const session = known ?? this.startSession(await readRobotState(database, profile));
+    const fresh = { ...blank, pairedAt: env.clock.now(), ...robot, network };
+    const initial = this.session(robot.id)?.slot.get() ?? (await readRobotState(database, fresh));
+    // Looked up after the last wait, so that two tries at once cannot start two sessions.
+    const known = this.session(robot.id);
+    const session = known ?? this.startSession(initial);
+    const profile = { ...session.slot.get().profile, ...robot, network };
     // The record first: killed in between, the app asks to pair again and holds no ownerless secret.
     const stored =
       (await session.slot.save('profile', profile)) &&
@@ -160,27 +165,18 @@ export class Household {
       return null;
     }
     const profile = await readProfile(this.database, robotId);
-    return profile && readRobotState(this.database, { ...profile, id: robotId });
+    if (profile) return readRobotState(this.database, { ...profile, id: robotId });
+    // Its other records wait for the robot to be paired again, which brings a new token.
+    await this.env.secrets.remove(tokenKey(robotId)).catch(() => {});
+    return null;
   }
 
   private startSession(initial: RobotState): RobotSession {
     const { id } = initial.profile;
-    let state = initial;
-    const publish = (): void =>
+    const publish = (state: RobotState): void =>
       this.store.setState(({ robots }) => ({ robots: new Map(robots).set(id, state) }));
     const isPaired = (): boolean => this.sessions.get(id)?.slot === slot;
-    const slot: RobotSlot = {
-      id,
-      get: () => state,
-      set(change) {
-        state = { ...state, ...change };
-        if (isPaired()) publish();
-      },
-      save: async (part, record) => {
-        slot.set({ [part]: record });
-        return isPaired() && this.database.write(robotKey(id, part), () => state[part]);
-      },
-    };
+    const slot: RobotSlot = createRobotSlot(initial, { database: this.database, isPaired, publish });
     const isWatched = (): boolean => this.isWatching(id);
     const session = new RobotSession({
       env: this.env,
@@ -190,7 +186,7 @@ export class Household {
       isWatched,
     });
     this.sessions.set(id, session);
-    publish();
+    publish(slot.get());
     return session;
   }
 

@@ -5,6 +5,7 @@ import {
   mapIndexSchema,
   profileSchema,
   salvagedHistorySchema,
+  salvagedProfileSchema,
   salvagedScheduleCopySchema,
   scheduleCopySchema,
   sightingSchema,
@@ -16,7 +17,7 @@ import type { RobotState } from './robot-state';
 const removalMark = (robotId: string): string => robotKey(robotId, 'removed');
 
 export function readProfile(database: Database, robotId: string): Promise<Profile | null> {
-  return database.read(robotKey(robotId, 'profile'), profileSchema);
+  return database.read(robotKey(robotId, 'profile'), profileSchema, salvagedProfileSchema);
 }
 
 /** A cold start is never connected. */
@@ -67,7 +68,9 @@ export async function eraseRobot(
     () => true,
     () => false,
   );
-  const recordKeys = (): string[] => database.keys(robotPrefix(robotId)).filter((key) => key !== mark);
-  const recordsGone = await Promise.all(recordKeys().map((key) => database.remove(key)));
-  return tokenGone && recordsGone.every(Boolean) && database.remove(mark);
+  // Where there was no room for the mark, the profile keeps the robot listed, to be removed again.
+  const profile = robotKey(robotId, 'profile');
+  const recordKeys = database.keys(robotPrefix(robotId)).filter((key) => key !== mark && key !== profile);
+  const recordsGone = await Promise.all(recordKeys.map((key) => database.remove(key)));
+  return tokenGone && recordsGone.every(Boolean) && (await database.remove(profile)) && database.remove(mark);
 }

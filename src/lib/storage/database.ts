@@ -22,6 +22,9 @@ interface Change {
 // Android says "database or disk is full", iOS "No space left" or "out of space", browsers "quota".
 const isFullError = (error: unknown): boolean => /full|space|quota/i.test(String(error));
 
+// Android writes a row of over 2 MB, and then can never read it.
+const isOversizeError = (error: unknown): boolean => /CursorWindow/i.test(String(error));
+
 /** JSON records over the phone's storage. Writes land one at a time, in the order they were asked for. */
 export class Database {
   private readonly storedKeys = new Set<string>();
@@ -29,6 +32,7 @@ export class Database {
   /** Damaged records that could not be copied aside yet, and so must not be overwritten. */
   private readonly toSetAside = new Map<string, string>();
   private queue: Promise<unknown> = Promise.resolve();
+  private isNewerFormat = false;
 
   constructor(
     private readonly store: KeyValueStore,
@@ -39,7 +43,8 @@ export class Database {
   async open(): Promise<boolean> {
     const [keys, format] = await Promise.all([this.store.getAllKeys(), this.store.getItem(FORMAT_KEY)]);
     for (const key of keys) this.storedKeys.add(key);
-    if (Number(format) > FORMAT_VERSION) return false;
+    this.isNewerFormat = Number(format) > FORMAT_VERSION;
+    if (this.isNewerFormat) return false;
     if (format !== String(FORMAT_VERSION)) void this.write(FORMAT_KEY, () => FORMAT_VERSION);
     return true;
   }
@@ -61,14 +66,14 @@ export class Database {
     schema: z.ZodMiniType<Value>,
     salvage?: z.ZodMiniType<Value>,
   ): Promise<Value | null> {
-    const text = this.storedKeys.has(key) ? await this.store.getItem(key) : null;
+    const text = this.storedKeys.has(key) ? await this.textOf(key) : null;
     if (text === null) return null;
     const value = tryParseJson(schema, text);
     if (value !== null) return value;
     const salvaged = salvage ? tryParseJson(salvage, text) : null;
     this.toSetAside.set(key, text);
     this.hooks.onProblem('damaged');
-    void this.change(key, salvaged === null ? null : () => salvaged);
+    if (!this.waiting.has(key)) void this.change(key, salvaged === null ? null : () => salvaged);
     return salvaged;
   }
 
@@ -78,10 +83,20 @@ export class Database {
   }
 
   remove(key: string): Promise<boolean> {
+    this.toSetAside.delete(key);
     return this.change(key, null);
   }
 
+  private textOf(key: string): Promise<string | null> {
+    return this.store.getItem(key).catch((error: unknown) => {
+      // Any other failure may pass, and must not cost the record.
+      if (isOversizeError(error)) return '';
+      throw error;
+    });
+  }
+
   private change(key: string, value: Change['value']): Promise<boolean> {
+    if (this.isNewerFormat) return Promise.resolve(false);
     const waiting = this.waiting.get(key);
     if (waiting) {
       waiting.value = value;

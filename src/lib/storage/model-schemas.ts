@@ -20,13 +20,16 @@ import {
 
 const maybeText = z.nullable(z.string());
 const maybeNumber = z.nullable(z.number());
+/** Beyond a `Date`'s range, formatting it throws. */
+export const instantSchema = z.number().check(z.gte(-8.64e15), z.lte(8.64e15));
+const maybeInstant = z.nullable(instantSchema);
 const pointShape = { x: z.number(), y: z.number() };
 
 export const pointSchema = z.object(pointShape);
 
 export const logPositionSchema = z.object({
   epoch: z.string(),
-  seq: z.number(),
+  seq: z.int(),
 }) satisfies z.ZodMiniType<LogPosition>;
 
 export const statusSchema = z.object({
@@ -44,8 +47,8 @@ export const statusSchema = z.object({
   errorCode: maybeText,
   vendorCode: maybeText,
   message: z.string(),
-  messageAt: maybeNumber,
-  robotTime: maybeNumber,
+  messageAt: maybeInstant,
+  robotTime: maybeInstant,
   position: z.nullable(z.object({ ...pointShape, heading: z.number() })),
   name: maybeText,
   mapId: maybeText,
@@ -57,8 +60,8 @@ export const statusSchema = z.object({
 export const runSchema = z.object({
   id: z.string(),
   kind: z.enum(RUN_KINDS),
-  startedAt: maybeNumber,
-  endedAt: maybeNumber,
+  startedAt: maybeInstant,
+  endedAt: maybeInstant,
   durationSec: maybeNumber,
   areaM2: maybeNumber,
   result: z.enum(RUN_RESULTS),
@@ -73,7 +76,7 @@ export const eventSchema = z.object({
   code: maybeText,
   vendorCode: maybeText,
   text: z.string(),
-  at: maybeNumber,
+  at: maybeInstant,
   runId: maybeText,
   place: z.nullable(z.object({ ...pointShape, mapId: z.string() })),
 }) satisfies z.ZodMiniType<RobotEvent>;
@@ -83,7 +86,7 @@ export const obstacleSchema = z.object({
   id: z.string(),
   type: z.enum(OBSTACLE_TYPES),
   note: z.string(),
-  at: maybeNumber,
+  at: maybeInstant,
 }) satisfies z.ZodMiniType<Obstacle>;
 
 export const scheduleEntrySchema = z.object({

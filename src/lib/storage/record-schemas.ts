@@ -1,11 +1,13 @@
 import * as z from 'zod/mini';
 import { SEVERITIES } from '@/lib/robot/faults';
 import { ROBOT_FAMILIES } from '@/lib/robot/model';
+import { DEFAULT_NAME } from '@/lib/robot/name';
 import { tolerantArray } from '@/lib/util/tolerant-array';
 import {
   capabilitiesSchema,
   eventSchema,
   failureSchema,
+  instantSchema,
   logPositionSchema,
   runSchema,
   scheduleEntrySchema,
@@ -39,13 +41,27 @@ export const profileSchema = z.object({
   address: z.string(),
   /** The network it was paired on, the only one on which it is searched for. */
   network: z.object({ subnet: maybeText, ssid: maybeText }),
-  pairedAt: z.number(),
+  pairedAt: instantSchema,
   capabilities: z.nullable(capabilitiesSchema),
 });
 export type Profile = z.infer<typeof profileSchema>;
 
+/** With its family and address a robot can be reached, and it tells the rest again. */
+export const salvagedProfileSchema = z.extend(profileSchema, {
+  id: z.catch(z.string(), ''),
+  name: z.catch(z.string(), DEFAULT_NAME),
+  // A name in doubt is never sent, and gives way to the robot's.
+  nameState: z.catch(z.literal('unchosen'), 'unchosen'),
+  nameLastRead: z.catch(z.null(), null),
+  model: z.catch(z.string(), ''),
+  firmwareVersion: z.catch(z.string(), ''),
+  network: z.catch(profileSchema.shape.network, { subnet: null, ssid: null }),
+  pairedAt: z.catch(instantSchema, 0),
+  capabilities: z.catch(profileSchema.shape.capabilities, null),
+});
+
 /** The last good status, and the phone's clock at the last good answer. */
-export const sightingSchema = z.object({ status: statusSchema, at: z.number() });
+export const sightingSchema = z.object({ status: statusSchema, at: instantSchema });
 export type Sighting = z.infer<typeof sightingSchema>;
 
 const rowShape = {
@@ -62,11 +78,13 @@ const episodeSchema = z.object({
   severity: z.enum(SEVERITIES),
   open: z.boolean(),
   /** Null while it is open, and where nobody saw it end. */
-  clearedAt: z.nullable(z.number()),
+  clearedAt: z.nullable(instantSchema),
   /** How often it was raised in quick succession. */
   count: z.number(),
   /** False where only a status told of it. */
   logged: z.boolean(),
+  /** Whether the user has been told of it, alone or in a summary. */
+  alerted: z.boolean(),
 });
 export type Episode = z.infer<typeof episodeSchema>;
 
@@ -90,6 +108,8 @@ export type History = z.infer<typeof historySchema>;
 export const salvagedHistorySchema = z.extend(historySchema, {
   runs: tolerantArray(runRowSchema),
   events: tolerantArray(eventRowSchema),
+  noticeAlerts: z.catch(historySchema.shape.noticeAlerts, []),
+  driverNotes: z.catch(historySchema.shape.driverNotes, {}),
 });
 
 const maybeEntry = z.nullable(scheduleEntrySchema);
