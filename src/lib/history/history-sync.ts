@@ -9,8 +9,10 @@ import type { LogPosition, RobotStatus } from '@/lib/robot/model';
 import type { History } from '@/lib/storage/record-schemas';
 import type { Circumstances } from './ledger';
 import { mergeLogPage, reconcileWithStatus } from './merge';
+import { readLogFrom } from './read-log';
 
-const MAX_PAGES_PER_SYNC = 100;
+/** How often a log that falls short of its status is read again before the status is believed alone. */
+const MAX_SHORT_READS = 2;
 /** More than this at once is told as one summary, however it came about. */
 const MAX_SEPARATE_ALERTS = 3;
 
@@ -25,10 +27,15 @@ export interface HistorySyncSetup {
   onSynced(): void;
 }
 
+function openIdsIn({ events }: History): string[] {
+  return events.filter(({ episode }) => episode?.open).map(({ id }) => id);
+}
+
 /** Keeps the history level with the robot's log, and is the one place where alerts come from. */
 export class HistorySync {
   private readonly chore: Chore;
   private readUpTo: LogPosition | null = null;
+  private shortReads = 0;
 
   constructor(private readonly setup: HistorySyncSetup) {
     const { connection, env, slot } = setup;
@@ -38,6 +45,8 @@ export class HistorySync {
       () => this.sync(),
       (logProblem) => slot.set({ logProblem }),
     );
+    // Only a connection's first status is sure to be newer than every page read so far.
+    this.pullCursorBackTo(this.status.log);
   }
 
   onStatus(status: RobotStatus): void {
@@ -66,20 +75,25 @@ export class HistorySync {
     const { connection } = this.setup;
     const goal = this.status.log;
     if (dequal(goal, this.readUpTo)) return;
-    let { epoch } = goal;
-    for (let pages = 0; ; pages++) {
-      if (pages === MAX_PAGES_PER_SYNC) throw new RobotError('too_large');
-      const { cursor } = this.history;
-      const afterSeq = cursor?.epoch === epoch ? cursor.seq : 0;
-      const page = await connection.client.readLog(afterSeq);
-      if (connection.signal.aborted) return;
-      const before = this.history;
-      this.store(before, mergeLogPage(before, page, afterSeq, this.circumstances));
-      if (page.epoch === epoch && (!page.more || page.lastSeq <= afterSeq)) break;
-      epoch = page.epoch;
-    }
+    const { cursor } = this.history;
+    const afterSeq = cursor?.epoch === goal.epoch ? cursor.seq : 0;
+    const { page, error } = await readLogFrom(connection, { epoch: goal.epoch, seq: afterSeq });
+    const before = this.history;
+    if (page) void this.store(before, mergeLogPage(before, page, afterSeq, this.circumstances));
+    if (connection.signal.aborted) return;
+    if (error || !page) throw error;
+
+    if (page.lastSeq > afterSeq) this.shortReads = 0;
+    if (page.lastSeq < goal.seq && this.shortReads++ < MAX_SHORT_READS) throw new RobotError('busy');
     this.settle(true, goal);
     this.setup.onSynced();
+  }
+
+  /** A robot that lost the end of its log numbers on from there, and a cursor beyond it would skip those items. */
+  private pullCursorBackTo(end: LogPosition): void {
+    const { history } = this;
+    const isBeyond = history.cursor?.epoch === end.epoch && history.cursor.seq > end.seq;
+    if (isBeyond) void this.store(history, { ...history, cursor: end });
   }
 
   private settle(justRead: boolean, readUpTo = this.readUpTo): void {
@@ -102,15 +116,18 @@ export class HistorySync {
 
   private store(before: History, history: History): Promise<boolean> | undefined {
     if (history === before) return;
-    const { slot, env } = this.setup;
-    const saving = slot.save('history', history);
-    const stillOpen = new Set(history.events.filter(({ episode }) => episode?.open).map(({ id }) => id));
-    for (const { id, episode } of before.events) {
-      if (!episode?.open || stillOpen.has(id)) continue;
-      env.announce({ kind: 'cleared', robotId: slot.id, id });
-      if (slot.get().away?.eventIds.includes(id)) env.announce({ kind: 'away_cleared', robotId: slot.id });
-    }
+    const saving = this.setup.slot.save('history', history);
+    const stillOpen = new Set(openIdsIn(history));
+    const cleared = openIdsIn(before).filter((id) => !stillOpen.has(id));
+    // It waits for the write as an alert does, so that it cannot overtake the alert that it withdraws.
+    void saving.then(() => cleared.forEach((id) => this.withdraw(id)));
     return saving;
+  }
+
+  private withdraw(id: string): void {
+    const { slot, env } = this.setup;
+    env.announce({ kind: 'cleared', robotId: slot.id, id });
+    if (slot.get().away?.eventIds.includes(id)) env.announce({ kind: 'away_cleared', robotId: slot.id });
   }
 
   private tell({ events, runs }: DueAlerts, afterAbsence: boolean): void {

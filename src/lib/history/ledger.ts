@@ -20,6 +20,7 @@ export class Ledger {
   private readonly runs: Map<string, RunRow>;
   private readonly events: Map<string, EventRow>;
   private readonly latestEpisodes = new Map<string, EpisodeRow>();
+  private runningId: string | undefined;
   private nextOrder: number;
   private runsChanged = false;
   private eventsChanged = false;
@@ -34,6 +35,7 @@ export class Ledger {
       this.events.set(row.id, row);
       if (isEpisode(row)) this.latestEpisodes.set(row.code, row);
     }
+    this.runningId = history.runs.findLast(({ result }) => result === 'running')?.id;
     this.nextOrder = history.nextOrder;
   }
 
@@ -52,7 +54,14 @@ export class Ledger {
       if (run.result !== 'running') this.runs.set(run.id, { ...known, ...run });
       return;
     }
-    const isNews = run.result !== 'running' && run.id !== this.circumstances.endedRunId;
+    if (run.result === 'running') {
+      // One run at a time: the log has lost the end of the last.
+      this.abandonRun();
+      this.runningId = run.id;
+    }
+    // A run that went on to finish has shown that the user's Stop never took effect.
+    const isOwnDoing = run.id === this.circumstances.endedRunId && run.result !== 'completed';
+    const isNews = run.result !== 'running' && !isOwnDoing;
     this.runs.delete(run.id);
     this.runs.set(run.id, { ...run, ...this.newRow(isNews) });
   }
@@ -60,10 +69,7 @@ export class Ledger {
   /** For when the robot has forgotten what was going on, and so can never say how it ended. */
   abandonOpenRows(): void {
     for (const { code } of this.openEpisodes) this.clear(code, null);
-    for (const run of this.runs.values()) {
-      if (run.result === 'running') this.runs.set(run.id, { ...run, result: 'unknown' });
-    }
-    this.runsChanged = true;
+    this.abandonRun();
   }
 
   addActivity(event: RobotEvent): void {
@@ -78,10 +84,12 @@ export class Ledger {
       this.putEpisode({ ...latest, ...details }, { logged: logged || latest.episode.logged });
     } else if (latest && isRelapse(latest, event.at)) {
       const seen = latest.seen && this.isSeen(isWorthTelling(severity));
+      // It may have come and gone unannounced the first time.
+      const { alertDue } = this.newRow(isWorthTelling(severity) && !latest.episode.alerted);
       const relapse = { open: true, clearedAt: null, count: latest.episode.count + 1 };
-      this.putEpisode({ ...latest, seen, place: event.place ?? latest.place }, relapse);
+      this.putEpisode({ ...latest, seen, alertDue, place: event.place ?? latest.place }, relapse);
     } else {
-      const episode = { severity, open: true, clearedAt: null, count: 1, logged };
+      const episode = { severity, open: true, clearedAt: null, count: 1, logged, alerted: false };
       this.putEpisode({ ...event, ...this.newRow(isWorthTelling(severity)), episode }, {});
     }
   }
@@ -105,8 +113,17 @@ export class Ledger {
     // A fault that still holds is kept whatever its age; dropped, it would be raised anew.
     let excess = this.events.size - MAX_EVENTS;
     const isKept = ({ episode }: EventRow): boolean => episode?.open || excess-- <= 0;
-    const events = this.eventsChanged ? [...this.events.values()].filter(isKept) : history.events;
+    const events = this.eventsChanged
+      ? [...this.events.values()].filter(isKept).slice(-MAX_EVENTS)
+      : history.events;
     return { ...history, runs, events, nextOrder };
+  }
+
+  private abandonRun(): void {
+    const run = this.runs.get(this.runningId ?? '');
+    if (run?.result !== 'running') return;
+    this.runs.set(run.id, { ...run, result: 'unknown' });
+    this.runsChanged = true;
   }
 
   private isSeen(isNews: boolean): boolean {

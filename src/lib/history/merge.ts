@@ -2,6 +2,7 @@ import { faultRaisedBy, type EpisodeRow } from '@/lib/messages/episodes';
 import {
   faultEventType,
   faultOf,
+  isFaultKind,
   needsPerson,
   severityRank,
   UNNAMED_FAULT,
@@ -51,8 +52,13 @@ function applyEvent(ledger: Ledger, event: RobotEvent): void {
 function hasEnded({ code, episode }: EpisodeRow, fault: Fault | null): boolean {
   if (!fault) return true;
   // A status names only the worst fault, so a milder one may be hiding behind it.
+  const lead = severityRank(episode.severity) - severityRank(fault.severity);
+  if (!episode.logged) return code !== fault.code && lead >= 0;
   return (
-    !episode.logged && code !== fault.code && severityRank(episode.severity) >= severityRank(fault.severity)
+    isFaultKind(code) &&
+    isFaultKind(fault.code) &&
+    needsPerson(episode.severity) &&
+    !needsPerson(fault.severity)
   );
 }
 
@@ -73,12 +79,12 @@ export function reconcileWithStatus(
     row.code === fault?.code ||
     (fault?.code === UNNAMED_FAULT && row.episode.logged && needsPerson(row.episode.severity));
   const standing = open.find(stands);
-  // The log cannot say whether an unknown code halted the robot; the first status with it can.
+  // The log cannot say whether an unknown code halted the robot. The first status with it can, and any that halts.
   const regraded =
     fault &&
-    standing?.alertDue &&
-    standing.code === fault.code &&
-    standing.episode.severity !== fault.severity;
+    standing?.code === fault.code &&
+    standing.episode.severity !== fault.severity &&
+    (standing.alertDue || !history.imported || needsPerson(fault.severity));
   if (ended.length === 0 && (!fault || standing) && !regraded) return history;
 
   const ledger = new Ledger(history, circumstances);

@@ -13,6 +13,7 @@ export function hasUnseenFault({ runs, events }: History): boolean {
 }
 
 export function withAllSeen(history: History): History {
+  if (unseenCount(history) === 0) return history;
   const see = <Row extends { seen: boolean }>(row: Row): Row => (row.seen ? row : { ...row, seen: true });
   return { ...history, runs: history.runs.map(see), events: history.events.map(see) };
 }

@@ -16,7 +16,7 @@ export function takeDueAlerts(history: History, now: number, afterAbsence: boole
   const [dueEvents, runs] = [history.events.filter(isDue), history.runs.filter(isDue)];
   if (dueEvents.length + runs.length === 0) return { history, events: [], runs };
 
-  const noticeAlerts = history.noticeAlerts.filter(({ at }) => now - at < DAY_MS);
+  const noticeAlerts = history.noticeAlerts.filter(({ at }) => Math.abs(now - at) < DAY_MS);
   const events = dueEvents.filter(isProblem).filter(({ code, episode }) => {
     // A fault that came and went between two looks is not worth interrupting for, only worth a summary.
     if (needsPerson(episode.severity)) return episode.open || afterAbsence;
@@ -24,10 +24,18 @@ export function takeDueAlerts(history: History, now: number, afterAbsence: boole
     noticeAlerts.push({ code, at: now });
     return true;
   });
+  const told = new Set<EventRow>(events);
   const settle = <Row extends RunRow | EventRow>(row: Row): Row =>
     row.alertDue ? { ...row, alertDue: false } : row;
+  const settleEvent = (row: EventRow): EventRow =>
+    settle(told.has(row) ? { ...row, episode: { ...row.episode!, alerted: true } } : row);
   return {
-    history: { ...history, noticeAlerts, runs: history.runs.map(settle), events: history.events.map(settle) },
+    history: {
+      ...history,
+      noticeAlerts,
+      runs: history.runs.map(settle),
+      events: history.events.map(settleEvent),
+    },
     events,
     runs,
   };

@@ -14,6 +14,7 @@ const storedName = z.object({ name: z.string() });
 export function createReferenceClient({ http, token, identity }: ClientContext): RobotClient {
   const headers = { authorization: `Bearer ${token}` };
   let epoch = '';
+  let logEnd = 0;
 
   async function call(method: HttpMethod, path: string, json?: unknown): Promise<string> {
     return bodyOf(await http.request(method, API + path, { headers, json }));
@@ -21,6 +22,7 @@ export function createReferenceClient({ http, token, identity }: ClientContext):
 
   function takeStatus(text: string): RobotStatus {
     const status = readStatus(text);
+    logEnd = Math.max(status.log.seq, status.log.epoch === epoch ? logEnd : 0);
     epoch = status.log.epoch;
     return status;
   }
@@ -65,7 +67,8 @@ export function createReferenceClient({ http, token, identity }: ClientContext):
     },
 
     setName: async (name) => parseJson(storedName, await call('PUT', '/name', { name })).name,
-    readLog: async (afterSeq) => readLogPage(await call('GET', `/log?after=${afterSeq}`), afterSeq),
+    readLog: async (afterSeq) =>
+      readLogPage(await call('GET', `/log?after=${afterSeq}`), afterSeq, { epoch, seq: logEnd }),
 
     getMap: async (mapId) => readMap(await call('GET', `/maps/${pathPart(mapId)}`), mapId),
     getCoverage: async (runId) => readCoverage(await call('GET', `/runs/${pathPart(runId)}/coverage`), epoch),
