@@ -52,6 +52,8 @@ export interface RobotClient {
   /** Fails as `not_found` where the robot has no record of that run's floor. */
   getCoverage(runId: string): Promise<RunCoverage>;
 
+  /** The robot gives a new entry an id of its own, so one whose answer was lost is known only by its content. */
+  choosesEntryIds?: boolean;
   getSchedule(): Promise<Schedule>;
   /** Fails as `schedule_changed`, with nothing written, unless the robot still holds `baseVersion`. */
   putSchedule(baseVersion: string, entries: ScheduleEntry[]): Promise<Schedule>;

@@ -7,24 +7,32 @@ import { breachBySaving, type RuleBreach } from './rules';
 /** Sent, with no answer, and the schedule has changed since: sending it again might undo another phone's work. */
 const UNCONFIRMED: Failure = { kind: 'no_answer', code: null, text: '' };
 
+/** Nobody can bring a deleted entry back under its id, so a delete that went unanswered is safe to repeat. */
+function isLostDelete({ entry, overVersion }: NonNullable<ScheduleEdit['sent']>): boolean {
+  return entry === null && overVersion !== null;
+}
+
 /** Takes in the robot's current schedule. Edits that it shows are done; where both changed an entry, it wins. */
-export function rebase(copy: ScheduleCopy, onRobot: Schedule): ScheduleCopy {
+export function rebase(copy: ScheduleCopy, onRobot: Schedule, choosesIds = false): ScheduleCopy {
   const knownIds = new Set([...(copy.onRobot?.entries ?? []), ...copy.edits].map(({ id }) => id));
   const newcomers = onRobot.entries.filter(({ id }) => !knownIds.has(id));
   const notices = [...copy.notices];
 
   const edits = copy.edits.flatMap((edit): ScheduleEdit[] => {
     const { id, base, next, sent } = edit;
-    const theirs = onRobot.entries.find((entry) => entry.id === id) ?? null;
-    if (dequal(theirs, next)) return [];
-    const twin = !base && !theirs ? newcomers.findIndex((entry) => dequal({ ...entry, id }, next)) : -1;
-    if (twin >= 0) {
-      newcomers.splice(twin, 1);
-      return [];
-    }
+    // Another phone may have added the same entry, and some robots choose the ids themselves.
+    const isTwin = (entry: ScheduleEntry): boolean =>
+      [base, next, sent?.entry].some((form) => dequal({ ...entry, id }, form));
+    const own = onRobot.entries.find((entry) => entry.id === id);
+    const twinAt = own ? -1 : newcomers.findIndex(isTwin);
+    const theirs = own ?? (twinAt < 0 ? null : newcomers.splice(twinAt, 1)[0]);
+    // What this delete is meant for may have landed unseen, and been changed into one of the newcomers.
+    if (choosesIds && !theirs && !base && !next && sent?.entry && newcomers.length > 0)
+      notices.push({ kind: 'overruled', entry: sent.entry });
+    if (dequal(theirs && { ...theirs, id }, next)) return [];
     if (sent && dequal(theirs, sent.entry)) return [{ ...edit, base: theirs, sent: null }];
     if (dequal(theirs, base)) {
-      const mayHaveBeenUndone = sent !== null && sent.overVersion !== onRobot.version;
+      const mayHaveBeenUndone = sent !== null && sent.overVersion !== onRobot.version && !isLostDelete(sent);
       return [{ ...edit, sent: null, failure: edit.failure ?? (mayHaveBeenUndone ? UNCONFIRMED : null) }];
     }
     notices.push({ kind: 'overruled', entry: (next ?? base ?? theirs)! });

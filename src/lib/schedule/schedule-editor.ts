@@ -8,6 +8,8 @@ export type EditProblem = RuleBreach | 'not_stored';
 
 /** The user's changes to the schedule. They show at once, work offline, and give null where all went well. */
 export class ScheduleEditor {
+  private underWay: Promise<EditProblem | null> | null = null;
+
   constructor(
     private readonly slot: RobotSlot,
     private readonly deliver: () => void,
@@ -17,24 +19,22 @@ export class ScheduleEditor {
     return breachBySaving(entry, intendedEntries(this.copy));
   }
 
-  async save(entry: ScheduleEntry): Promise<EditProblem | null> {
-    const tidy = { ...entry, weekdays: [...entry.weekdays].sort() };
-    return this.breachBy(tidy) ?? this.commit(entry.id, withEdit(this.copy, entry.id, tidy));
+  save(entry: ScheduleEntry): Promise<EditProblem | null> {
+    const tidy = { ...entry, weekdays: [...new Set(entry.weekdays)].sort() };
+    return this.inTurn(async () => this.breachBy(tidy) ?? this.commit(entry.id, tidy));
   }
 
   remove(id: string): Promise<EditProblem | null> {
-    return this.commit(id, withEdit(this.copy, id, null));
+    return this.inTurn(() => this.commit(id, null));
   }
 
-  async retry(id: string): Promise<EditProblem | null> {
-    const edit = this.copy.edits.find((candidate) => candidate.id === id);
-    return edit ? this.commit(id, withEdit(this.copy, id, edit.next)) : null;
+  retry(id: string): Promise<EditProblem | null> {
+    return this.redo(id, 'next');
   }
 
   /** Goes back to what the robot has. */
-  async discard(id: string): Promise<EditProblem | null> {
-    const edit = this.copy.edits.find((candidate) => candidate.id === id);
-    return edit ? this.commit(id, withEdit(this.copy, id, edit.base)) : null;
+  discard(id: string): Promise<EditProblem | null> {
+    return this.redo(id, 'base');
   }
 
   dismissNotices(): void {
@@ -45,9 +45,23 @@ export class ScheduleEditor {
     return this.slot.get().schedule;
   }
 
-  private async commit(id: string, copy: ScheduleCopy): Promise<EditProblem | null> {
+  private redo(id: string, form: 'base' | 'next'): Promise<EditProblem | null> {
+    return this.inTurn(async () => {
+      const edit = this.copy.edits.find((candidate) => candidate.id === id);
+      return edit ? this.commit(id, edit[form]) : null;
+    });
+  }
+
+  /** One at a time, so that taking back a change that could not be stored takes no other along. */
+  private async inTurn(change: () => Promise<EditProblem | null>): Promise<EditProblem | null> {
+    while (this.underWay) await this.underWay;
+    this.underWay = change().finally(() => (this.underWay = null));
+    return this.underWay;
+  }
+
+  private async commit(id: string, next: ScheduleEntry | null): Promise<EditProblem | null> {
     const earlier = this.copy.edits.filter((edit) => edit.id === id);
-    if (await this.slot.save('schedule', copy)) {
+    if (await this.slot.save('schedule', withEdit(this.copy, id, next))) {
       this.deliver();
       return null;
     }

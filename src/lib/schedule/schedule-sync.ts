@@ -54,7 +54,7 @@ export class ScheduleSync {
     let batchSize = Infinity;
     for (let round = 0; round < MAX_ROUNDS; round++) {
       if (signal.aborted) return;
-      void this.store(rebase(this.copy, onRobot));
+      void this.store(rebase(this.copy, onRobot, client.choosesEntryIds));
       const pending = this.copy.edits.filter(({ failure }) => !failure).slice(0, batchSize);
       if (pending.length === 0) return;
 

@@ -135,6 +135,7 @@ export async function connectValetudoClient(context: ClientContext): Promise<Rob
     getMap: (mapId) => surveyor.getMap(mapId),
     getCoverage: (runId) => surveyor.getCoverage(runId),
 
+    choosesEntryIds: true,
     ...createTimers(context, api),
   };
 }

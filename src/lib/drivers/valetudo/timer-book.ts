@@ -1,12 +1,14 @@
 import { dequal } from 'dequal';
 import * as z from 'zod/mini';
-import { MINUTE_MS } from '@/lib/util/clock';
-import { utcOffsetMin } from '@/lib/util/wall-time';
+import { MINUTE_MS, SECOND_MS } from '@/lib/util/clock';
+import { isTimeZone, utcOffsetMin } from '@/lib/util/wall-time';
 import type { Note, Notebook } from '../driver';
 import { timeOf, weeklyTimeSchema, type WeeklyTime } from './timer-times';
 
 /** A create that has not shown up by then never reached the robot. */
 const CREATE_LANDS_WITHIN_MS = 2 * MINUTE_MS;
+/** After this long, a create that is not there may have landed and been deleted by someone else. */
+const CREATE_IN_DOUBT_AFTER_MS = 15 * SECOND_MS;
 /** The robot checks its timers once a minute, and a minute behind its clock. */
 const TIMER_LATENESS_MIN = [0, 1, 2, 3];
 
@@ -19,7 +21,7 @@ const bookSchema = z.object({
       enabled: z.boolean(),
       time: weeklyTimeSchema,
       /** The wall clock that `time` was meant for. */
-      timeZone: z.string(),
+      timeZone: z.string().check(z.refine(isTimeZone)),
       offsetMin: z.number(),
     }),
   ),
@@ -27,11 +29,13 @@ const bookSchema = z.object({
   creates: z.array(
     z.object({ entryId: z.string(), time: weeklyTimeSchema, at: z.number(), offsetMin: z.number() }),
   ),
+  /** When the latest create was sent that has landed, or may have. */
+  lastCreateAt: z.number(),
 });
 export type TimerBook = z.infer<typeof bookSchema>;
 
 export function openTimerBook(notebook: Notebook): Note<TimerBook> {
-  return notebook.open('timers', bookSchema, { timers: [], creates: [] });
+  return notebook.open('timers', bookSchema, { timers: [], creates: [], lastCreateAt: 0 });
 }
 
 /**
@@ -60,7 +64,14 @@ export function withListing(
       offsetMin: create?.offsetMin ?? offsetMin,
     };
   });
-  return { timers, creates: creates.filter(({ at }) => now - at < CREATE_LANDS_WITHIN_MS) };
+  const mayHaveLanded = book.creates.filter(
+    (create) => !creates.includes(create) || now - create.at > CREATE_IN_DOUBT_AFTER_MS,
+  );
+  return {
+    timers,
+    creates: creates.filter(({ at }) => now - at < CREATE_LANDS_WITHIN_MS),
+    lastCreateAt: Math.max(book.lastCreateAt, ...mayHaveLanded.map(({ at }) => at)),
+  };
 }
 
 /** Whether a run that begins now is one that a known timer asked for. */

@@ -58,8 +58,10 @@ export function createTimers({ notebook, clock, phoneTimeZone }: ClientContext, 
 
   function scheduleOf(timers: Timer[]): Schedule {
     const entries = timers.map(entryOf);
+    // A timer that came and went leaves the content as it was, so a create itself counts as a change.
+    const content = JSON.stringify([entries, note.get().lastCreateAt]);
     return {
-      version: digestOf([new TextEncoder().encode(JSON.stringify(entries))]),
+      version: digestOf([new TextEncoder().encode(content)]),
       timeZone: null,
       entries,
     };
