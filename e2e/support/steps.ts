@@ -43,3 +43,15 @@ export async function pairAnotherRobot(page: Page, simulator: Simulator, name: s
   await saveName(page, name);
   await expect(page.getByTestId('robot-name')).toHaveText(name);
 }
+
+export function storedKeys(page: Page): Promise<string[]> {
+  return page.evaluate(() => Object.keys(localStorage).sort());
+}
+
+/** On the Schedule tab. */
+export async function addScheduleEntry(page: Page, days: string[], time: string): Promise<void> {
+  await button(page, 'Add').click();
+  for (const name of days) await page.getByRole('checkbox', { name }).click();
+  await field(page, 'Start time').fill(time);
+  await button(page, 'Save').click();
+}

@@ -5,6 +5,7 @@ import { isEpisode } from '@/lib/messages/episodes';
 import { notifier } from '@/lib/platform/notifications';
 import { STORAGE_TEXT } from '@/text/failures';
 import { faultDetail } from '@/text/faults';
+import { dotted } from '@/text/format';
 import { awaySummary, eventTitle, eventTone, messageText } from '@/text/messages';
 import { namingText, shownName } from '@/text/naming';
 import { isAreaApproximate, RUN_KIND_TEXT, RUN_RESULT_LOOK, runOutcomeText } from '@/text/runs';
@@ -33,19 +34,22 @@ function wordingOf(household: Household, announcement: RobotAnnouncement): Wordi
       if (!row || !isEpisode(row)) return null;
       return {
         tone: eventTone(row),
-        title: messageText.fromRobot(name, eventTitle(row)),
+        from: name,
+        title: eventTitle(row),
         body: faultDetail(row),
       };
     }
     case 'run': {
       const run = robot.history.runs.findLast(({ id }) => id === announcement.id);
       if (!run || (settings.problemsOnly && run.result !== 'error')) return null;
-      const title = messageText.fromRobot(name, runOutcomeText(run, isAreaApproximate(robot.profile)));
-      return { tone: RUN_RESULT_LOOK[run.result].tone, title, body: RUN_KIND_TEXT[run.kind] };
+      const title = runOutcomeText(run, isAreaApproximate(robot.profile));
+      return { tone: RUN_RESULT_LOOK[run.result].tone, from: name, title, body: RUN_KIND_TEXT[run.kind] };
     }
     case 'away': {
       const { lines, tone } = awaySummary(robot, settings.problemsOnly);
-      return lines.length > 0 ? { tone, title: messageText.awayOf(name), detail: lines.join('\n') } : null;
+      return lines.length > 0
+        ? { tone, from: name, title: messageText.away, detail: lines.join('\n') }
+        : null;
     }
     case 'renamed': {
       const title = namingText.renamedElsewhere(shownName({ name: announcement.formerName }), name);
@@ -56,7 +60,8 @@ function wordingOf(household: Household, announcement: RobotAnnouncement): Wordi
       return notice
         ? {
             tone: 'amber',
-            title: messageText.fromRobot(name, scheduleText.changed),
+            from: name,
+            title: scheduleText.changed,
             detail: noticeText(notice),
           }
         : null;
@@ -115,7 +120,7 @@ export function deliver(household: Household, announcement: Announcement): void 
       if (wording)
         await notifier.show({
           id,
-          title: wording.title,
+          title: dotted(wording.from, wording.title),
           body: wording.body ?? wording.detail ?? '',
           data: target,
         });

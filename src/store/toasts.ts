@@ -7,6 +7,8 @@ const SHOWN_MS = 8000;
 
 export interface ToastContent {
   tone: Tone;
+  /** The name of the robot that it is about. */
+  from?: string;
   title: string;
   detail?: string;
 }
@@ -42,7 +44,7 @@ export function showToast(toast: Toast): void {
     [...toasts.filter((other) => other !== twin && other.id !== toast.id), shown].slice(-MAX_TOASTS),
     true,
   );
-  if (!twin) speak([content.title, content.detail].filter(Boolean).join('. '));
+  if (!twin) speak([content.from, content.title, content.detail].filter(Boolean).join('. '));
   setTimeout(() => useToasts.setState((later) => later.filter((other) => other !== shown), true), SHOWN_MS);
 }
 

@@ -122,8 +122,6 @@ export function cleaningOutlook({ state, run }: RobotStatus, live: boolean): str
 export const messageText = {
   title: 'Message',
   away: 'While you were away',
-  awayOf: (name: string): string => `${name} · While you were away`,
-  fromRobot: (name: string, title: string): string => `${name} · ${title}`,
   repeated: (title: string, count: number): string => (count > 1 ? `${title} (${count} times)` : title),
   since: (at: number | null, now: number): string =>
     at === null ? 'Start time unknown' : `Since ${formatMoment(at, now)}`,

@@ -7,7 +7,8 @@ const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FF
 
 /** The one way a name gets onto the screen. A right-to-left one is isolated, so it cannot reorder its sentence. */
 export function shownName({ name }: Pick<Profile, 'name'>): string {
-  return RIGHT_TO_LEFT.test(name) ? `\u2068${name}\u2069` : name;
+  // The leading mark is for text engines that take a line's direction from its first letter, isolated or not.
+  return RIGHT_TO_LEFT.test(name) ? `\u200E\u2068${name}\u2069` : name;
 }
 
 export function nameProblemText(problem: NameProblem): string {

@@ -92,7 +92,7 @@ export const pairingText = {
     working: 'Looking on the robot’s own network…',
   },
   wifi: {
-    heading: 'Choose your home Wi-Fi',
+    heading: 'Choose your Wi-Fi',
     help: (model: string): string => `Found ${model || 'the robot'}. These are the networks that it can see.`,
     chooseAnother: 'Choose another network',
     name: 'Wi-Fi name',

@@ -49,9 +49,11 @@ export function runFiguresText(
 ): string {
   // The log holds a running run as it was at its start.
   if (result === 'running') return '';
-  return dotted(
+  const figures = [
     durationSec !== null && formatDuration(durationSec),
     areaM2 !== null && formatArea(areaM2, approximate),
     obstacleCount !== null && counted(obstacleCount, 'obstacle'),
-  );
+  ];
+  // A line may break between figures, and not inside one.
+  return dotted(...figures.map((figure) => figure && figure.replaceAll(' ', '\u00A0')));
 }

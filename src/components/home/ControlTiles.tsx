@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.md,
   },
-  narrowTile: { flex: 1, gap: 5 },
+  narrowTile: { flexGrow: 1, minWidth: '28%', paddingHorizontal: space.sm, gap: 5 },
   wideTile: { flexDirection: 'row', gap: 12 },
   start: {
     minHeight: size.mainTile,

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -22,9 +22,12 @@ import { usePalette } from '@/theme/palette';
 import { useLargeText } from '@/theme/typography';
 import { Battery } from './Battery';
 
+const NARROW_WIDTH = 360;
+
 export function HomeHeader({ onOpenSheet }: { onOpenSheet(): void }): ReactElement {
   const { glass, outline } = usePalette();
   const largeText = useLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const { id } = useSession().slot;
   const name = useRobotName();
   const link = useRobot((robot) => robot.link);
@@ -42,7 +45,7 @@ export function HomeHeader({ onOpenSheet }: { onOpenSheet(): void }): ReactEleme
           style={styles.name}
         >
           <Dot tone={tone} live={link.state === 'connected'} />
-          <AppText testID="robot-name" variant="title" numberOfLines={largeText ? 2 : 1}>
+          <AppText testID="robot-name" variant={isNarrow ? 'dialog' : 'title'} numberOfLines={2}>
             {name}
           </AppText>
           <Icon glyph={hasOthers ? ChevronDown : Pencil} ink="faint" size={hasOthers ? 18 : 14} />
@@ -72,6 +75,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    paddingVertical: 7,
     alignSelf: 'flex-start',
     maxWidth: '100%',
   },

@@ -17,6 +17,7 @@ import { useSpoken } from '@/store/spoken';
 import { formatMoment } from '@/text/format';
 import { homeText, progressText, stateText } from '@/text/home';
 import { latestMessageOf } from '@/text/messages';
+import { textSize } from '@/theme/fonts';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/palette';
 
@@ -103,5 +104,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderTopWidth: 1,
   },
-  messageText: { flexGrow: 1, flexBasis: 130 },
+  messageText: { flexGrow: 1, flexBasis: textSize(130) },
 });

@@ -12,8 +12,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, layout, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { iconOfTone } from '@/components/ui/Strip';
-import { blockerOf } from '@/lib/link/controls';
 import { isEpisode, type EpisodeRow } from '@/lib/messages/episodes';
+import { remedyFor } from '@/lib/messages/remedy';
 import { standingEpisodeOf, standingProblemOf } from '@/lib/messages/standing-problem';
 import { UNNAMED_FAULT, type Fault } from '@/lib/robot/faults';
 import { dismissEventToast } from '@/store/alerts';
@@ -25,6 +25,7 @@ import { faultSteps, faultTitle, faultTone, SEVERITY_TEXT } from '@/text/faults'
 import { dotted } from '@/text/format';
 import { homeText } from '@/text/home';
 import { cleaningOutlook, episodeSpanText, messageText } from '@/text/messages';
+import { textSize } from '@/theme/fonts';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/palette';
 import { SeeOnMap } from './SeeOnMap';
@@ -60,7 +61,7 @@ export function MessageScreen({ eventId }: { eventId?: string }): ReactElement {
     <Page
       pushed
       header={<PageHeader title={messageText.title} subtitle={name} onBack={goBack} />}
-      footer={<Actions row={row} isOpen={isOpen} />}
+      footer={<Actions row={row} isOpen={isOpen} code={fault.code} />}
     >
       <Summary fault={fault} row={row} isOpen={isOpen} />
       <Steps code={fault.code} />
@@ -124,13 +125,9 @@ function Steps({ code }: { code: string }): ReactElement {
   );
 }
 
-function Actions({ row, isOpen }: EpisodeProps): ReactElement {
+function Actions({ row, isOpen, code }: EpisodeProps & { code: string }): ReactElement {
   const { commander } = useSession();
-  const remedy = useRobot((robot) => {
-    if (!isOpen || robot.sighting?.status.state === 'charging') return null;
-    if (!blockerOf('resume', robot)) return 'resume';
-    return robot.sighting?.status.state === 'error' && !blockerOf('dock', robot) ? 'dock' : null;
-  });
+  const remedy = useRobot((robot) => (isOpen ? remedyFor(code, robot) : null));
   // Home is where a command's progress and outcome are shown.
   const order = (type: 'resume' | 'dock'): void => {
     void commander.order({ type });
@@ -153,7 +150,7 @@ function Actions({ row, isOpen }: EpisodeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexBasis: 180 },
+  titles: { flexGrow: 1, flexBasis: textSize(180) },
   step: { alignItems: 'flex-start' },
   number: { minWidth: 22, paddingVertical: 2, paddingHorizontal: 4, borderRadius: 99, alignItems: 'center' },
 });

@@ -5,7 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { words } from '@/text/words';
+import { useTextScale } from '@/theme/fonts';
 import { size, space } from '@/theme/metrics';
+
+/** With less room than this for the title, the actions go on a line of their own. */
+const TITLE_WIDTH = 110;
 
 interface Props {
   title: string;
@@ -17,10 +21,11 @@ interface Props {
 }
 
 export function PageHeader({ title, subtitle, onBack, children }: Props): ReactElement {
+  const textScale = useTextScale();
   return (
     <Row gap={space.xs} wrap style={[styles.header, onBack && styles.withBack]}>
       {onBack && <IconButton icon={ChevronLeft} label={words.back} onPress={onBack} />}
-      <Column style={styles.titles}>
+      <Column style={{ flexGrow: 1, flexBasis: TITLE_WIDTH * textScale }}>
         <AppText variant="title" role="heading">
           {title}
         </AppText>
@@ -43,5 +48,4 @@ const styles = StyleSheet.create({
     alignContent: 'center',
   },
   withBack: { paddingLeft: space.xs },
-  titles: { flexGrow: 1, flexBasis: 160 },
 });

@@ -42,6 +42,8 @@ function ToastStrip({ toast, brief }: { toast: ShownToast; brief: boolean }): Re
       <Strip
         testID="toast"
         tone={content.tone}
+        label={content.from}
+        maxLines={brief ? 2 : 4}
         title={messageText.repeated(content.title, toast.count)}
         detail={brief ? null : content.detail}
         onPress={onPress && closing(onPress)}

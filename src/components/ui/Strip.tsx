@@ -16,7 +16,11 @@ import { Touch } from './Touch';
 
 interface Props {
   tone: Tone;
+  /** One small line above the title, such as whose message it is. */
+  label?: string;
   title: string;
+  /** Keeps a passing strip from filling the screen. */
+  maxLines?: number;
   detail?: string | null;
   icon?: LucideIcon;
   onPress?: () => void;
@@ -37,7 +41,9 @@ export function iconOfTone(tone: Tone): LucideIcon {
 /** A washed strip that says something: banners, warnings and toasts. */
 export function Strip({
   tone,
+  label,
   title,
+  maxLines,
   detail,
   icon,
   onPress,
@@ -54,10 +60,19 @@ export function Strip({
         <Frame onPress={onPress} style={styles.message}>
           <Icon glyph={icon ?? iconOfTone(tone)} ink={tone} />
           <Column grow>
-            <AppText variant="row" ink={tone === 'neutral' ? 'text' : tone}>
+            {!!label && (
+              <AppText variant="label" ink="secondary" numberOfLines={1}>
+                {label}
+              </AppText>
+            )}
+            <AppText variant="row" ink={tone === 'neutral' ? 'text' : tone} numberOfLines={maxLines}>
               {title}
             </AppText>
-            {!!detail && <AppText variant="small">{detail}</AppText>}
+            {!!detail && (
+              <AppText variant="small" numberOfLines={maxLines}>
+                {detail}
+              </AppText>
+            )}
           </Column>
         </Frame>
         {accessory}

@@ -1,0 +1,103 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { button, connectByAddress, field, pairRobot, saveName, shown, tab } from './support/steps';
+
+async function rename(page: Page, name: string) {
+  await page.getByTestId('robot-name').click();
+  await saveName(page, name);
+}
+
+test('a rename on one phone reaches the other, and the old name is left in its one notice only', async ({
+  page,
+  browser,
+  simulator,
+  baseURL,
+}) => {
+  await pairRobot(page, simulator, 'Old name');
+  const other = await (await browser.newContext({ baseURL })).newPage();
+  await other.goto('/pair');
+  await connectByAddress(other, simulator);
+  await expect(field(other, 'Robot name')).toHaveValue('Old name');
+  await button(other, 'Save').click();
+  simulator.device.robot.change(({ body }) => body.raiseFault('stuck'));
+  await expect(other.getByTestId('toast')).toContainText('Old name');
+
+  await rename(page, 'New name');
+  await expect(other.getByTestId('robot-name')).toHaveText('New name');
+  await expect(other.getByText('Old name')).toHaveText(['Old name is now called New name']);
+  await other.reload();
+  for (const phone of [page, other]) {
+    for (const name of ['Map', 'Schedule', 'History', 'Home']) await tab(phone, name).click();
+    await button(phone, 'Settings').click();
+    await button(phone, 'Remove robot').click();
+    await expect(shown(phone, 'Remove New name?')).toBeVisible();
+    expect(await phone.content()).not.toContain('Old name');
+  }
+  await other.context().close();
+});
+
+test('any name is shown, and sent, just as it was typed', async ({ page, simulator }) => {
+  await pairRobot(page, simulator);
+  const names = [
+    'T8+ & Co #1',
+    'null',
+    '__proto__',
+    '$&',
+    '{name}',
+    '<b>x</b>',
+    '../x',
+    '扫地机器人',
+    '텍스트인풋',
+    'रोबोट',
+    '🇩🇪',
+    '👍🏽',
+  ];
+  for (const name of names) {
+    await rename(page, name);
+    await expect(page.getByTestId('robot-name')).toHaveText(name);
+    await expect(page.getByTestId('toast')).toContainText(`Renamed to ${name}`);
+    await expect.poll(() => simulator.device.robot.state.name).toBe(name);
+  }
+});
+
+test("the sheet's field starts selected, and Escape keeps the old name", async ({ page, simulator }) => {
+  await pairRobot(page, simulator);
+  await page.getByTestId('robot-name').click();
+  await expect(field(page, 'Robot name')).toBeFocused();
+  await expect
+    .poll(() =>
+      field(page, 'Robot name').evaluate(
+        (input: HTMLInputElement) => input.selectionEnd! - input.selectionStart!,
+      ),
+    )
+    .toBe(11);
+  await page.keyboard.type('Other');
+  await expect(field(page, 'Robot name')).toHaveValue('Other');
+  await page.keyboard.press('Escape');
+  await expect(field(page, 'Robot name')).toBeHidden();
+  await expect(page.getByTestId('robot-name')).toHaveText('Kitchen bot');
+});
+
+test('a right-to-left name leaves the sentence around it in order', async ({ page, simulator }) => {
+  await pairRobot(page, simulator, 'مكنسة 2');
+  simulator.device.robot.access.revoke();
+  const [nameLeft, restLeft] = await shown(page, /no longer accepts this phone$/).evaluate((element) =>
+    ['م', 'no longer'].map((part) => {
+      const range = document.createRange();
+      const start = element.textContent!.indexOf(part);
+      range.setStart(element.firstChild!, start);
+      range.setEnd(element.firstChild!, start + 1);
+      return range.getBoundingClientRect().left;
+    }),
+  );
+  expect(nameLeft).toBeLessThan(restLeft);
+});
+
+test.describe('a robot that cannot hold the name', () => {
+  test.use({ family: 'valetudo' });
+  test('leaves it on this phone, and the row says so', async ({ page, simulator }) => {
+    await pairRobot(page, simulator, 'Küche');
+    await button(page, 'Settings').click();
+    await expect(shown(page, 'Küche · Saved on this phone only')).toBeVisible();
+  });
+});

@@ -1,0 +1,23 @@
+import type { RobotState } from '@/lib/household/robot-state';
+import { blockerOf } from '@/lib/link/controls';
+import type { FaultKind } from '@/lib/robot/faults';
+
+/** Driving on is no cure for these, and with a bad battery it is a risk. */
+const CARRY_BY_HAND: string[] = [
+  'battery_empty',
+  'battery_temperature',
+  'battery_fault',
+  'dock_not_found',
+  'position_lost',
+] satisfies FaultKind[];
+
+/** The command that a fault's card offers once the fault is fixed, if there is one. */
+export function remedyFor(
+  code: string,
+  robot: Pick<RobotState, 'link' | 'sighting' | 'command'>,
+): 'resume' | 'dock' | null {
+  const state = robot.sighting?.status.state;
+  if (CARRY_BY_HAND.includes(code) || state === 'charging') return null;
+  if (!blockerOf('resume', robot)) return 'resume';
+  return state === 'error' && !blockerOf('dock', robot) ? 'dock' : null;
+}
