@@ -15,6 +15,7 @@ import { useNow } from '@/store/now';
 import { mapText, spotText } from '@/text/map';
 import { size, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/palette';
+import { useLargeText } from '@/theme/typography';
 import { Anchored } from './Anchored';
 import { MapLegend } from './MapLegend';
 import { MapSurface } from './MapSurface';
@@ -70,6 +71,7 @@ export function MapCard({
 }: Props): ReactElement {
   const palette = usePalette();
   const now = useNow();
+  const largeText = useLargeText();
   const [view, frame, measure] = useViewSize();
   const camera = useMapCamera(floorOutline(map).bounds, view, focus);
   const { drawn, range, moveTo } = camera;
@@ -88,23 +90,28 @@ export function MapCard({
     moveTo(next.scale > range.minScale ? next : null);
   };
 
+  // With large text it goes under the map, which it would push off a small screen.
+  const bar = (
+    <Row gap={0} wrap style={[styles.bar, largeText && styles.barBelow, { borderColor: palette.divider }]}>
+      <Column style={styles.caption}>
+        <AppText variant="row">{title}</AppText>
+        {!!subtitle && (
+          <AppText variant="mono" ink="secondary">
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      <Row gap={0}>
+        <IconButton icon={Minus} label={mapText.zoomOut} onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <IconButton icon={Plus} label={mapText.zoomIn} onPress={() => zoomBy(ZOOM_STEP)} />
+        <IconButton icon={Scan} label={mapText.fit} onPress={() => moveTo(null)} />
+      </Row>
+    </Row>
+  );
+
   return (
     <Card style={styles.card}>
-      <Row gap={0} wrap style={[styles.bar, { borderColor: palette.divider }]}>
-        <Column style={styles.caption}>
-          <AppText variant="row">{title}</AppText>
-          {!!subtitle && (
-            <AppText variant="mono" ink="secondary">
-              {subtitle}
-            </AppText>
-          )}
-        </Column>
-        <Row gap={0}>
-          <IconButton icon={Minus} label={mapText.zoomOut} onPress={() => zoomBy(1 / ZOOM_STEP)} />
-          <IconButton icon={Plus} label={mapText.zoomIn} onPress={() => zoomBy(ZOOM_STEP)} />
-          <IconButton icon={Scan} label={mapText.fit} onPress={() => moveTo(null)} />
-        </Row>
-      </Row>
+      {!largeText && bar}
       <View
         ref={frame}
         testID="map-view"
@@ -141,6 +148,7 @@ export function MapCard({
           </MapSurface>
         )}
       </View>
+      {largeText && bar}
       <MapLegend
         showsRobot={showsRobot}
         hasDock={map.dock !== null}
@@ -154,6 +162,7 @@ export function MapCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexShrink: 0, padding: 0, gap: 0, overflow: 'hidden' },
   bar: { paddingLeft: space.card, paddingRight: space.xs, paddingVertical: space.xs, borderBottomWidth: 1 },
+  barBelow: { borderTopWidth: 1 },
   caption: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
   frame: { flexGrow: 1, overflow: 'hidden' },
   tall: { minHeight: 240 },

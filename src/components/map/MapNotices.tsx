@@ -8,6 +8,7 @@ import { useRobot, useSession } from '@/store/robot';
 import { commandProblemText } from '@/text/commands';
 import { failureText } from '@/text/failures';
 import { mapText, markerLabel } from '@/text/map';
+import { useLargeText } from '@/theme/typography';
 
 interface Props {
   /** The place that a message led to. */
@@ -22,6 +23,7 @@ interface Props {
 /** The strips above the map. */
 export function MapNotices({ sought, holdsPlace, markers, hasPin, onDismissPlace }: Props): ReactElement {
   const now = useNow();
+  const largeText = useLargeText();
   const { commander } = useSession();
   const mapProblem = useRobot((robot) => robot.mapProblem);
   const spot = useRobot(({ command }) => (command?.type === 'spot' ? command : null));
@@ -37,7 +39,8 @@ export function MapNotices({ sought, holdsPlace, markers, hasPin, onDismissPlace
         />
       )}
       {spotProblem && <Strip tone="amber" {...spotProblem} onDismiss={() => commander.dismissProblem()} />}
-      {sought && holdsPlace && (
+      {/* With large text, this strip would push the place itself off the screen. */}
+      {sought && holdsPlace && !largeText && (
         <Strip
           tone="neutral"
           icon={MapPin}
