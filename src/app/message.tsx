@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MessageGone, MessageScreen } from '@/components/messages/MessageScreen';
+import { MessageGone, MessageScreen } from '@/components/later-screens';
 import { RobotScope } from '@/store/robot';
 
 export default function MessageRoute(): ReactElement {

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { RunGone, RunScreen } from '@/components/run/RunScreen';
+import { RunGone, RunScreen } from '@/components/later-screens';
 import { RobotScope } from '@/store/robot';
 
 export default function RunRoute(): ReactElement {

@@ -1,6 +1,6 @@
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { SettingsScreen } from '@/components/settings/SettingsScreen';
+import { SettingsScreen } from '@/components/later-screens';
 import { NoRobotPage } from '@/components/shell/NoRobotPage';
 import { RobotScope } from '@/store/robot';
 import { homeText } from '@/text/home';

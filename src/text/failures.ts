@@ -55,6 +55,7 @@ export const STORAGE_TEXT: Record<StorageProblem, { title: string; detail: strin
 };
 
 export const STARTUP_TEXT = {
+  screenMissing: 'This part of the app could not be loaded. Tap to try again.',
   newer_format: {
     title: 'Update the app',
     hint: 'Your robots were saved by a newer version. They are untouched, and will be back once you update.',

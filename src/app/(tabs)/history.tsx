@@ -1,6 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import type { ReactElement } from 'react';
-import { HistoryScreen } from '@/components/history/HistoryScreen';
+import { HistoryScreen } from '@/components/later-screens';
 import { NoRobotPage } from '@/components/shell/NoRobotPage';
 import { RobotScope } from '@/store/robot';
 import { EMPTY_HISTORY_TEXT } from '@/text/history';

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
+import { ScheduleScreen } from '@/components/later-screens';
 import { NoRobotPage } from '@/components/shell/NoRobotPage';
 import { RobotScope } from '@/store/robot';
 import { scheduleText } from '@/text/schedule';

@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
-import { lazy, Suspense, useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
+import { RobotSheet } from '@/components/later-screens';
 import { Page } from '@/components/shell/Page';
 import { isCleaning } from '@/lib/robot/command-rules';
 import { useHeadline } from '@/store/headline';
@@ -11,11 +12,6 @@ import { ControlTiles } from './ControlTiles';
 import { HomeHeader } from './HomeHeader';
 import { RobotFigure } from './RobotFigure';
 import { StatusCard } from './StatusCard';
-
-// The sheet brings the form library, which Home does not need in order to show a status.
-const RobotSheet = lazy(() =>
-  import('@/components/naming/RobotSheet').then(({ RobotSheet: sheet }) => ({ default: sheet })),
-);
 
 export function HomeScreen(): ReactElement {
   const household = useHousehold();
@@ -39,11 +35,7 @@ export function HomeScreen(): ReactElement {
       <Banners />
       <LiveFigure />
       <StatusCard />
-      {sheetIsOpen && (
-        <Suspense>
-          <RobotSheet onClose={() => setSheetOpen(false)} />
-        </Suspense>
-      )}
+      {sheetIsOpen && <RobotSheet onClose={() => setSheetOpen(false)} />}
     </Page>
   );
 }

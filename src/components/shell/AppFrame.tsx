@@ -3,15 +3,20 @@ import { StatusBar } from 'expo-status-bar';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { preloadLaterScreens } from '@/components/later-screens';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { layout } from '@/components/ui/Layout';
 import { notifier } from '@/lib/platform/notifications';
+import { systemClock } from '@/lib/util/clock';
 import { openAlert } from '@/store/alerts';
 import { useHousehold, useHouseholdState } from '@/store/household';
 import { STARTUP_TEXT } from '@/text/failures';
 import { words } from '@/text/words';
 import { usePalette } from '@/theme/palette';
+
+/** Long enough for Home to have its first status. */
+const PRELOAD_AFTER_MS = 700;
 
 /** Shows the screens once the stored data is read, or says why it cannot be. */
 export function AppFrame(): ReactElement {
@@ -22,6 +27,7 @@ export function AppFrame(): ReactElement {
     () => (phase === 'ready' ? notifier.onTap((data) => openAlert(household, data)) : undefined),
     [household, phase],
   );
+  useEffect(() => systemClock.after(PRELOAD_AFTER_MS, () => void preloadLaterScreens()), []);
   return (
     <View style={[layout.fill, { backgroundColor }]}>
       <StatusBar style="auto" />

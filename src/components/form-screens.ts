@@ -1,0 +1,7 @@
+/** Loaded after Home: the screens that need the form or the list library. */
+export { Gallery } from './gallery/Gallery';
+export { HistoryScreen } from './history/HistoryScreen';
+export { MessageGone, MessageScreen } from './messages/MessageScreen';
+export { RobotSheet } from './naming/RobotSheet';
+export { PairingScreen } from './pairing/PairingScreen';
+export { SettingsScreen } from './settings/SettingsScreen';

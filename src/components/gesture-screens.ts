@@ -1,0 +1,4 @@
+/** Loaded after Home: the screens that need the gesture and animation libraries, half of the app by size. */
+export { MapScreen } from './map/MapScreen';
+export { RunGone, RunScreen } from './run/RunScreen';
+export { ScheduleScreen } from './schedule/ScheduleScreen';

@@ -1,0 +1,31 @@
+import { createElement, useEffect, type ComponentType, type ReactNode } from 'react';
+import { create } from 'zustand';
+import { Strip } from '@/components/ui/Strip';
+import { STARTUP_TEXT } from '@/text/failures';
+
+interface DeferredModule<Module> {
+  load(): Promise<void>;
+  screen<Props extends object>(pick: (module: Module) => ComponentType<Props>): ComponentType<Props>;
+}
+
+/** Like `React.lazy`, which holds every first render back for 300 ms even when the code is already there. */
+export function deferModule<Module>(importModule: () => Promise<Module>): DeferredModule<Module> {
+  const useLoading = create<{ module?: Module; failed?: boolean }>(() => ({}));
+  const load = (): Promise<void> =>
+    importModule().then(
+      (module) => useLoading.setState({ module }),
+      () => useLoading.setState({ failed: true }),
+    );
+  return {
+    load,
+    screen: (pick) =>
+      function DeferredScreen(props): ReactNode {
+        const { module, failed } = useLoading();
+        useEffect(() => void (module ?? load()), [module]);
+        if (module) return createElement(pick(module), props);
+        return (
+          failed && <Strip tone="amber" title={STARTUP_TEXT.screenMissing} onPress={() => void load()} />
+        );
+      },
+  };
+}
