@@ -7,7 +7,8 @@ import { pairedHome, TestHome } from '@/testing/test-home';
 import { MAX_EVENTS, MAX_RUNS } from './ledger';
 import { hasUnseenFault, unseenCount } from './seen';
 
-type Page = { epoch: string; items: any[]; more: boolean };
+type Item = { seq: number; run?: { result: string }; event?: { type: string } };
+type Page = { epoch: string; items: Item[]; more: boolean };
 
 async function scene() {
   const { home, device, phone } = await pairedHome();
@@ -24,7 +25,7 @@ async function scene() {
       device.robot.change(({ body }) => change(body));
       await home.clock.advance(thenMs);
     },
-    rewriteLog(rewrite: (page: Page) => Page) {
+    rewriteLog(rewrite: (page: Page) => object) {
       device.face.answer = (request) => {
         const reply = answer(request);
         return request.path.includes('/log') ? jsonAnswer(rewrite(JSON.parse(reply.body!))) : reply;
@@ -33,7 +34,7 @@ async function scene() {
   };
 }
 
-const without = (isDropped: (item: any) => boolean) => (page: Page) => ({
+const without = (isDropped: (item: Item) => boolean) => (page: Page) => ({
   ...page,
   items: page.items.map((item) => (isDropped(item) ? { seq: item.seq } : item)),
 });

@@ -248,6 +248,43 @@ describe('messages', () => {
     expect(episodes()[0].text).toMatch(shown);
   });
 
+  it('make one row of a Robart fault whose flags were not read at first', async () => {
+    const { device, happen, episodes } = await scene('robart');
+    device.plan({ kind: 'reset', on: { containing: 'robot_flags' }, times: 2 });
+    await happen((body) => body.raiseFault('lid_open'), 10_000);
+    expect(episodes()).toMatchObject([{ code: 'lid_open' }]);
+  });
+
+  it.each([
+    ['with', 'start'],
+    ['without', 'dock'],
+  ] as const)(
+    'say that a Stop had no effect when it never reached a Valetudo robot halted %s a run',
+    async (_name, order) => {
+      const { device, tap, happen, robot } = await scene('valetudo');
+      await tap(order);
+      await happen((body) => body.raiseFault('stuck'));
+      device.plan({ kind: 'timeout', on: 'commands' });
+      expect(await tap('stop')).toBe(false);
+      expect(robot().command?.problem).toEqual({ kind: 'no_effect' });
+      expect(await tap('stop')).toBe(true);
+    },
+  );
+
+  it('keep one run of a Robart robot that was freed and came home unseen, while its records go unread', async () => {
+    const { phone, device, tap, happen, wait, robot } = await scene('robart');
+    await tap('start');
+    await wait(MINUTE_MS);
+    await happen((body) => body.raiseFault('stuck'));
+    phone.kill();
+    await happen((body) => body.obey('resume'), HOUR_MS);
+    device.plan({ kind: 'reset', on: { containing: 'task_history' } });
+    await phone.launch();
+    expect(robot().sighting?.status.state).toBe('charging');
+    await wait(5000);
+    expect(robot().history.runs).toMatchObject([{ result: 'completed' }]);
+  });
+
   it('tell of a notice at most once a day, across restarts', async () => {
     const { phone, happen, wait, episodes, told } = await scene();
     const alertsSoFar = [];

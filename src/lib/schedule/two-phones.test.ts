@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { ScheduleJudge } from '@/testing/schedule-judge';
 import { TestHome } from '@/testing/test-home';

@@ -132,12 +132,12 @@ const logPage = z.object({
 });
 
 /** Items past `end` wait for the status that announces them: one wild `seq` must not carry the cursor away. */
-export function readLogPage(text: string, afterSeq: number, end: LogPosition): LogPage {
+export function readLogPage(text: string, afterSeq: number, end?: LogPosition): LogPage {
   const { epoch, items: rawItems, more } = parseJson(logPage, text);
   const items: LogItem[] = [];
   let lastSeq = afterSeq;
   for (const { seq, run: rawRun, event: rawEvent } of rawItems) {
-    if (epoch === end.epoch && seq > end.seq) continue;
+    if (epoch === end?.epoch && seq > end.seq) continue;
     lastSeq = Math.max(lastSeq, seq);
     const run = rawRun ? loggedRun.safeParse(rawRun).data : undefined;
     const event = rawEvent ? loggedEvent.safeParse(rawEvent).data : undefined;

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { UNNAMED_FAULT } from '@/lib/robot/faults';
-import type { Obstacle, ObstacleType, Place } from '@/lib/robot/model';
+import { markerTypeOf, UNNAMED_FAULT } from '@/lib/robot/faults';
+import type { Obstacle, Place } from '@/lib/robot/model';
 import type { ClientContext, Note } from '../driver';
 import { Journal } from '../journal';
 import { flagsAnswer, type Flags, type StatusAnswer, type Task } from './answers';
@@ -14,6 +14,7 @@ import { trackRuns, type Motion, type Tracking } from './run-tracker';
 import { marksFromTasks, taskCursorSchema } from './task-marks';
 
 const MAX_MARKERS = 20;
+const MAX_POLLS_WITHOUT_FLAGS = 4;
 
 const MOTION_OF_MODE = new Map<string, Motion>([
   ['cleaning', 'cleaning'],
@@ -21,12 +22,6 @@ const MOTION_OF_MODE = new Map<string, Motion>([
   ['ready', 'still'],
   ['not_ready', 'still'],
   ['lifted', 'still'],
-]);
-
-const MARKER_OF_FAULT = new Map<string, ObstacleType>([
-  ['stuck', 'stuck'],
-  ['cliff', 'cliff'],
-  ['bumper_stuck', 'bumper'],
 ]);
 
 const recordsSchema = z.object({
@@ -57,6 +52,7 @@ export function isOnDock({ charging }: StatusAnswer): boolean {
 export class Chronicle {
   readonly journal: Journal;
   private readonly records: Note<z.infer<typeof recordsSchema>>;
+  private unexplainedPolls = 0;
 
   constructor(
     private readonly context: ClientContext,
@@ -78,9 +74,12 @@ export class Chronicle {
     const before = this.records.get();
     const { isWatching } = journal;
     const timeOf = stampReader(status, now, context.phoneTimeZone());
-    const motion = MOTION_OF_MODE.get(status.mode) ?? 'other';
-    const flags = this.flagsOf(poll, motion);
-    const faults = faultsOf(status, flags);
+    const shownMotion = MOTION_OF_MODE.get(status.mode) ?? 'other';
+    const flags = this.flagsOf(poll, shownMotion);
+    const shownFaults = faultsOf(status, flags);
+    const awaitsReason = this.awaitsReason(poll, shownFaults);
+    const motion = awaitsReason ? 'other' : shownMotion;
+    const faults = awaitsReason ? [] : shownFaults;
     const heldCodes = faults.map(({ code }) => code);
 
     const fromTasks = poll.tasks && marksFromTasks(poll.tasks, before.tasks, timeOf);
@@ -94,7 +93,7 @@ export class Chronicle {
 
     const lastingCodes = heldCodes.filter((code) => before.heldCodes.includes(code));
     if (run && memory.latest && place && haltingFault && !lastingCodes.includes(haltingFault)) {
-      const type = MARKER_OF_FAULT.get(haltingFault) ?? 'other';
+      const type = markerTypeOf(haltingFault);
       const { x, y } = place;
       const marker: Obstacle = { id: context.newId(), x, y, type, note: '', at: isWatching ? now : null };
       memory.latest.markers = [...memory.latest.markers, marker].slice(-MAX_MARKERS);
@@ -125,6 +124,13 @@ export class Chronicle {
         : [...new Set([...before.seenCodes, ...heldCodes.filter((code) => !lastingCodes.includes(code))])],
     });
     return { ...tracking, faults };
+  }
+
+  /** Mode and flags are read one after the other, so a halt without a reason may get one at the next poll. */
+  private awaitsReason({ flags }: Poll, [fault]: FlaggedFault[]): boolean {
+    const isNew = fault?.code === UNNAMED_FAULT && !this.records.get().heldCodes.includes(UNNAMED_FAULT);
+    this.unexplainedPolls = isNew ? this.unexplainedPolls + 1 : 0;
+    return isNew && this.features.flags && this.unexplainedPolls <= (flags ? 1 : MAX_POLLS_WITHOUT_FLAGS);
   }
 
   private flagsOf({ flags, events }: Poll, motion: Motion): Flags {

@@ -35,6 +35,7 @@ export interface Tracking {
 export function trackRuns(before: RunMemory, look: Look, newId: () => string): Tracking {
   const book = new RunBook(structuredClone(before), look.now, newId);
   const { memory } = book;
+  dropSpentHalt(memory, look);
   for (const mark of look.marks ?? []) applyMark(book, mark);
   applyHaltOrder(book, look);
 
@@ -54,6 +55,13 @@ export function trackRuns(before: RunMemory, look: Look, newId: () => string): T
   // The records run a moment ahead of the mode at a start, and may lag at the end.
   const isBetweenSources = seen.motion === 'still' && (state === 'idle' || state === 'charging');
   return { memory, entries: book.entries, state, run: isBetweenSources ? null : memory.open };
+}
+
+/** A halt that had no run to end must not end the next one. */
+function dropSpentHalt(memory: RunMemory, { motion }: Look): void {
+  const { order, open } = memory;
+  if (order && !open && !setsGoing(order) && (order.isConfirmed || motion !== 'cleaning'))
+    memory.order = null;
 }
 
 function applyMark(book: RunBook, mark: Mark): void {
@@ -91,8 +99,9 @@ function followCleaning(book: RunBook, { marks, isWatching, now }: Look): void {
   const stint = memory.open?.stint;
   const isTooOld = now - (stint?.startedAt ?? now) > LONGEST_UNWATCHED_STINT_MS;
   if (!isWatching && !stint?.isRecorded && isTooOld) book.endStint('unknown', null);
-  // Unread records may hold runs from before this one, which have to be logged first.
-  if (memory.open?.stint.result !== null && (marks !== null || memory.order || memory.open)) {
+  if (memory.open?.stint.result !== null) {
+    // Unread records may hold runs from before this one, or the end of the halted one, to be logged first.
+    if (marks === null && !memory.order) return;
     book.beginStint('full', isWatching ? now : null, false);
   }
   if (memory.open) Object.assign(memory.open, { isPaused: false, faultCode: null, stillSince: null });
@@ -113,6 +122,8 @@ function followRest(book: RunBook, open: TrackedRun, look: Look): void {
   }
   if (fault && !open.isPaused && open.stint.result !== 'completed') open.faultCode ??= fault;
   const isHome = motion === 'returning' || (isDocked && (open.hasLeftDock || !open.isPaused));
+  // Unread records may show that it was carried on before it came home.
+  if (isHome && !order && look.marks === null && isSuspended(open)) return;
   if (order?.type === 'stop' || isHome || !isSuspended(open)) book.closeRun(fault);
   if (order && !setsGoing(order) && (order.type !== 'dock' || isHome)) book.memory.order = null;
 }
@@ -125,6 +136,6 @@ function stateOf(open: TrackedRun | null, { motion, isDocked, haltingFault, now 
     return open?.kind === 'spot' ? 'spot_cleaning' : 'cleaning';
   }
   if (haltingFault && !isDocked) return 'error';
-  if (open && isSuspended(open)) return 'paused';
+  if (open && isSuspended(open) && !(isDocked && open.hasLeftDock)) return 'paused';
   return isDocked ? 'charging' : 'idle';
 }

@@ -33,6 +33,15 @@ describe.each([
     expect(rows.slice(0, 4)).toEqual(['started', 'finished', 'message returning', 'docked']);
   });
 
+  it('does not let an order to dock, with no run to end, end the next one', async () => {
+    const bench = await pairedBench(({ face }) => Object.assign(face, { unknownPaths: lacks }));
+    await bench.order('dock');
+    await bench.watch(10);
+    bench.robot.command('start');
+    expect(statesOf(await bench.watch(60))).toEqual(['cleaning']);
+    expect((await bench.history()).runs).toMatchObject([{ result: 'running' }]);
+  });
+
   it('stays paused while `cleaning` lingers, and resumes the same run', async () => {
     const { bench, runId } = await cleaning();
     await bench.order('pause');

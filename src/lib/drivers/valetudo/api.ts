@@ -13,8 +13,8 @@ export const CAPABILITIES = '/robot/capabilities';
 /** Paths are relative to `API`. */
 export interface Api {
   headers: Record<string, string>;
-  /** Gives the body. One that has not changed since the last read does not travel again. */
-  readText(path: string): Promise<string>;
+  /** A body that has not changed since `parse` last took it does not travel again. */
+  readWith<Value>(path: string, parse: (text: string) => Value): Promise<Value>;
   read<Value>(path: string, schema: z.ZodMiniType<Value>): Promise<Value>;
   write(method: Exclude<HttpMethod, 'GET'>, path: string, json?: unknown): Promise<void>;
 }
@@ -63,21 +63,23 @@ export function createApi(http: Http, token: string): Api {
   const headers = authHeaders(token);
   const lastBodies = new Map<string, { etag: string; text: string }>();
 
-  async function readText(path: string): Promise<string> {
+  async function readWith<Value>(path: string, parse: (text: string) => Value): Promise<Value> {
     const last = lastBodies.get(path);
     // The server never answers 304 to a request that says `no-cache`.
     const condition = last && { 'if-none-match': last.etag, 'cache-control': 'no-store' };
     const answer = await http.request('GET', API + path, { headers: { ...headers, ...condition } });
-    if (last && answer.status === 304) return last.text;
+    if (last && answer.status === 304) return parse(last.text);
     const text = bodyOf(answer);
+    // Parsed first: a garbled body that was kept would be confirmed as unchanged for good.
+    const value = parse(text);
     if (answer.headers.etag) lastBodies.set(path, { etag: answer.headers.etag, text });
-    return text;
+    return value;
   }
 
   return {
     headers,
-    readText,
-    read: async (path, schema) => parseJson(schema, await readText(path)),
+    readWith,
+    read: (path, schema) => readWith(path, (text) => parseJson(schema, text)),
     async write(method, path, json) {
       const text = bodyOf(await http.request(method, API + path, { headers, json }));
       if (text.trim() !== 'OK') throw new RobotError('bad_answer');

@@ -111,6 +111,12 @@ export async function connectValetudoClient(context: ClientContext): Promise<Rob
         throw failedAs(error, 'refused') ? new RobotError('no_answer') : error;
       }),
     async send(command) {
+      // A halted robot looks the same after a Stop, so only its answer can end the run.
+      if (command.type === 'stop' && monitor.runs.book.open?.record.errorCode) {
+        await transmit(api, command);
+        monitor.runs.expect(command);
+        return null;
+      }
       const forget = monitor.runs.expect(command);
       try {
         await transmit(api, command);

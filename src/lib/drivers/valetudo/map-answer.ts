@@ -60,6 +60,8 @@ function measure(layers: number[][]): {
       const x = runs[index];
       const y = runs[index + 1];
       const count = runs[index + 2];
+      if (typeof x !== 'number' || typeof y !== 'number' || typeof count !== 'number')
+        throw new RobotError('bad_answer');
       if (x !== (x | 0) || y !== (y | 0) || count !== (count | 0) || count < 1)
         throw new RobotError('bad_answer');
       if (x < left) left = x;

@@ -62,7 +62,7 @@ export class Monitor {
   async getStatus(): Promise<RobotStatus> {
     const { side, context } = this;
     const ticket = this.order.ticket('answer');
-    const attributes = this.api.readText(ATTRIBUTES).then(readAttributes);
+    const attributes = this.api.readWith(ATTRIBUTES, readAttributes);
     const events = side.events.ifOlderThan(EVENTS_AGE_MS);
     const taken = attributes.then(async (reading) => {
       // An error that began while the phone was away has its time in the events.

@@ -21,6 +21,7 @@ export interface Audit {
 export function auditTotals(
   book: RunBook,
   { current, totals }: Statistics,
+  isDocked: boolean,
   { clock, newId }: Pick<ClientContext, 'clock' | 'newId'>,
 ): Audit {
   const rise = totals && book.totals ? Math.max(0, totals.count - book.totals.count) : 0;
@@ -29,10 +30,12 @@ export function auditTotals(
   const justEnded = clock.now() - book.lastEndAt < COUNTED_WITHIN_MS;
   const unchanged = dequal(current, book.restingFigures);
   const endWasSeen = book.ended !== null && book.ended.record.endedAt !== null;
+  // The first totals ever read already hold the runs seen so far, but for one that is still on its way home.
+  const awaited = totals && !book.totals ? Math.min(book.uncounted, isDocked ? 0 : 1) : book.uncounted - rise;
   const changes: Partial<RunBook> = {
     totals: totals ?? book.totals,
     restingFigures: current ?? book.restingFigures,
-    uncounted: totals && !justEnded ? 0 : Math.max(0, book.uncounted - rise),
+    uncounted: totals && !justEnded ? 0 : Math.max(0, awaited),
   };
 
   if (missedCount > 0 && !endWasSeen && (book.ended || !(unchanged && justEnded))) {

@@ -70,7 +70,12 @@ export class RunTracker {
   /** Takes statistics that were asked for no earlier than the last run began or ended. */
   account(statistics: Statistics, reading: Reading): void {
     if (this.book.open) return this.measure(this.book.open, statistics, reading);
-    const { ended, missed, changes } = auditTotals(this.book, statistics, this.context);
+    const { ended, missed, changes } = auditTotals(
+      this.book,
+      statistics,
+      reading.value === 'docked',
+      this.context,
+    );
     const runs = ended ? [this.finalRecord(ended)] : [];
     // A run whose end was seen is the newest; one that ended unseen came before those that were missed.
     const inOrder = ended?.record.endedAt ? [...missed, ...runs] : [...runs, ...missed];
@@ -126,8 +131,9 @@ export class RunTracker {
     const timeFell = (current?.durationSec ?? Infinity) < (record.durationSec ?? 0);
     if (open.inDoubt && (timeFell || (totals?.count ?? 0) > (count ?? Infinity))) {
       this.end(open, false);
-      this.begin(reading, false);
-      return this.measure(this.book.open!, { current, totals }, reading);
+      // A fault or a drive home does not show that another run is under way. The totals will count any that was.
+      if (reading.value === 'cleaning' || reading.flag === 'resumable') this.begin(reading, false);
+      return this.account({ current, totals }, reading);
     }
     // For a moment after a start, a robot still gives the figures of the run before.
     const leftOver = record.durationSec === null && dequal(current, this.book.restingFigures);

@@ -190,3 +190,28 @@ describe('runs while the phone is away', () => {
     expect((await historyOf(await phone.connect())).runs).toEqual([]);
   });
 });
+
+describe('the count of runs', () => {
+  it('gains no run from a fault that came after an open run had ended unseen', async () => {
+    const home = newValetudoHome();
+    const phone = await home.addPhone();
+    await command(phone.client, 'start');
+    await watchUntil(home, phone.client, ({ run }) => (run?.progressPercent ?? run?.elapsedSec ?? 0) > 10);
+    await home.clock.advance(HOUR_MS);
+    home.robot.change(({ body }) => body.raiseFault('lid_open'));
+    const client = await phone.connect({ restart: true });
+    home.robot.command('dock');
+    await watchUntil(home, client, ({ state }) => state === 'charging');
+    expect((await historyOf(client)).runs).toHaveLength(1);
+  });
+
+  it('misses no later run where the phone was paired in the middle of one', async () => {
+    const home = newValetudoHome();
+    home.robot.command('start');
+    const phone = await home.addPhone();
+    await home.clock.advance(HOUR_MS);
+    await phone.connect({ restart: true });
+    await cleanUnseen(home, MINUTE_MS);
+    expect((await historyOf(await phone.connect({ restart: true }))).runs).toHaveLength(2);
+  });
+});

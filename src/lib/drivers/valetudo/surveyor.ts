@@ -1,10 +1,10 @@
 import { dequal } from 'dequal';
 import * as z from 'zod/mini';
 import { RobotError } from '@/lib/robot/errors';
+import { markerTypeOf } from '@/lib/robot/faults';
 import {
   OBSTACLE_TYPES,
   type FloorMap,
-  type ObstacleType,
   type Place,
   type Pose,
   type RunCoverage,
@@ -17,12 +17,6 @@ import { openRunBook, type RunBook } from './run-book';
 import type { FloorFacts } from './run-tracker';
 
 const MAX_MARKERS = 250;
-
-const MARKER_OF_FAULT = new Map<string, ObstacleType>([
-  ['stuck', 'stuck'],
-  ['cliff', 'cliff'],
-  ['bumper_stuck', 'bumper'],
-]);
 
 const pageSchema = z.object({
   mapId: z.nullable(z.string()),
@@ -96,7 +90,7 @@ export class Surveyor implements FloorFacts {
     const page = this.note.get();
     if (page.runId !== this.runs.get().open?.record.id) return;
     const at = this.context.clock.now();
-    const marker = { id: `${code}@${at}`, x, y, type: MARKER_OF_FAULT.get(code) ?? 'other', note: text, at };
+    const marker = { id: `${code}@${at}`, x, y, type: markerTypeOf(code), note: text, at };
     this.save({ ...page, markers: [...page.markers, marker] });
   }
 
@@ -119,9 +113,11 @@ export class Surveyor implements FloorFacts {
 
   private async read(): Promise<string | null> {
     const { latestRunId: runId, open } = this.runs.get();
-    const text = await this.api.readText('/robot/state/map');
+    const { text, floor } = await this.api.readWith('/robot/state/map', (body) => ({
+      text: body,
+      floor: body === this.last?.text ? this.last.floor : readFloor(body),
+    }));
     const before = this.last?.floor ?? null;
-    const floor = text === this.last?.text ? before : readFloor(text);
     if (before && before.map.id !== floor?.map.id) this.previousMap = before.map;
     const watchedRun = open !== null && this.last?.runId === runId;
     this.last = { text, floor, runId };

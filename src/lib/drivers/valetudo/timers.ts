@@ -15,6 +15,12 @@ import { shiftTime, toUtc, toWallClock, weeklyTimeSchema } from './timer-times';
 
 const FULL_CLEANUP = { type: 'full_cleanup', params: {} };
 
+/** Bounded, since what cannot be written out again cannot go back. */
+function isShallow(value: unknown, levels = 16): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  return levels > 0 && Object.values(value).every((inner) => isShallow(inner, levels - 1));
+}
+
 // Loose, because an update replaces the whole timer: what other clients put into it must go back.
 const timerSchema = z.looseObject({ ...weeklyTimeSchema.shape, id: wireId, enabled: z.boolean() });
 const listing = z.pipe(
@@ -22,7 +28,7 @@ const listing = z.pipe(
     z.record(z.string(), z.unknown()),
     z.transform((byId): unknown => Object.values(byId)),
   ),
-  tolerantArray(timerSchema),
+  tolerantArray(timerSchema.check(z.refine((timer) => isShallow(timer)))),
 );
 type Timer = z.infer<typeof timerSchema>;
 
