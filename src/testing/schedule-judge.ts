@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from '@/lib/net/http';
 import type { ScheduleEntry } from '@/lib/robot/model';
 import { scheduleRows } from '@/lib/schedule/local-copy';
 import type { StandInDevice } from '@/lib/stand-in/device';
@@ -7,6 +8,8 @@ import type { TestPhone } from './test-phone';
 
 /** Nobody sees another phone's new entry and deletes it faster than this. */
 const REACTION_MS = 20 * SECOND_MS;
+/** A read and a write that each take as long as they may. */
+const RACE_MS = 2 * REQUEST_TIMEOUT_MS;
 const HOURS = 12;
 const WEEKDAY_SETS = 127;
 
@@ -30,11 +33,12 @@ interface Edit {
 /** Edits one robot's schedule as its owners would, and holds the outcome against the robot. The phones must be in UTC. */
 export class ScheduleJudge {
   editCount = 0;
+  raceCount = 0;
   private edits: Edit[] = [];
   private held = new Map<string, string>();
   private readonly lines = new Map<
     string,
-    { versions: number; author: TestPhone; landedAt: number | null; changedAt?: number }
+    { versions: number; author: TestPhone; changedAt: number | null }
   >();
   private lineCount = 0;
 
@@ -56,7 +60,7 @@ export class ScheduleJudge {
     const weekdays = [1, 2, 3, 4, 5, 6, 7].filter((day) => mask & (1 << (day - 1)));
     const startTime = toClockText(8 + (number % HOURS), 0);
     const entry = { id: phone.household.env.newId(), weekdays, startTime, enabled: true };
-    this.lines.set(lineOf(entry), { versions: 1, author: phone, landedAt: null });
+    this.lines.set(lineOf(entry), { versions: 1, author: phone, changedAt: null });
     this.record(phone, entry, entry);
   }
 
@@ -71,8 +75,8 @@ export class ScheduleJudge {
   remove(phone: TestPhone, choice: number): void {
     const entry = this.chosenEntry(phone, choice);
     if (!entry) return;
-    const { author, landedAt } = this.lines.get(lineOf(entry))!;
-    if (author === phone || this.device.robot.clock.now() - landedAt! > REACTION_MS)
+    const { author, changedAt } = this.lines.get(lineOf(entry))!;
+    if (author === phone || this.device.robot.clock.now() - changedAt! > REACTION_MS)
       this.record(phone, entry, null);
   }
 
@@ -142,12 +146,16 @@ export class ScheduleJudge {
       const causes = this.edits.filter((edit) => edit.line === line && edit.version === after);
       for (const edit of causes) edit.isOwed = false;
       const facts = this.lines.get(line);
-      const heldMs = this.device.robot.clock.now() - (facts?.changedAt ?? 0);
-      if (facts) facts.changedAt = this.device.robot.clock.now();
-      if (before === null && facts?.landedAt === null) facts.landedAt = this.device.robot.clock.now();
-      else if (before === null) this.onViolation(`the deleted entry ${after} came back`);
-      else if (!causes.some(({ knew }) => knew.includes(before)))
-        this.onViolation(`${before} was replaced after ${heldMs} ms by a phone that had not seen it`);
+      const at = this.device.robot.clock.now();
+      // Valetudo has no conditional write, so two phones that write at once cannot notice each other.
+      const isRace = this.device.family === 'valetudo' && at - (facts?.changedAt ?? 0) <= RACE_MS;
+      if (before === null) {
+        if (facts?.changedAt !== null) this.onViolation(`the deleted entry ${after} came back`);
+      } else if (!causes.some(({ knew }) => knew.includes(before))) {
+        if (isRace) this.raceCount++;
+        else this.onViolation(`${before} was replaced by a phone that had not seen it`);
+      }
+      if (facts) facts.changedAt = at;
     }
     this.held = now;
   }
