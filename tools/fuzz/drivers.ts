@@ -1,0 +1,173 @@
+import { driverOf } from '@/lib/drivers/registry';
+import { createHttp } from '@/lib/net/http';
+import type { RobotClient } from '@/lib/robot/client';
+import { RobotError } from '@/lib/robot/errors';
+import type { RobotFamily } from '@/lib/robot/model';
+import { HOME_WIFI } from '@/lib/stand-in/access';
+import type { StandInDevice } from '@/lib/stand-in/device';
+import { scheduleSchema, statusSchema } from '@/lib/storage/model-schemas';
+import { MINUTE_MS, SECOND_MS } from '@/lib/util/clock';
+import type { Dice } from '@/testing/dice';
+import { transportTo } from '@/testing/driver-rig';
+import { TestHome } from '@/testing/test-home';
+import {
+  assertStorable,
+  assertStorableCoverage,
+  assertStorableMap,
+  assertStorablePage,
+  checkedNotebook,
+} from './checks';
+import { mutatingTransport } from './mutating-transport';
+
+const TIME_ZONE = 'Europe/Berlin';
+
+/** One life of one driver, from Wi-Fi setup to unpairing, on mutated answers. Throws what is no `RobotError`. */
+class Round {
+  private readonly home = new TestHome();
+  private readonly device: StandInDevice;
+  private readonly notes = checkedNotebook();
+  private callName: string | null = null;
+
+  constructor(
+    family: RobotFamily,
+    private readonly dice: Dice,
+    private readonly count: (what: string) => void,
+  ) {
+    this.device = this.home.addRobot(family);
+  }
+
+  async run(): Promise<void> {
+    const { home, device, dice } = this;
+    const { clock } = home;
+    const rate = dice.pick([0.1, 0.3, 0.8]);
+    const strikes = (): boolean => {
+      const isStruck = this.callName !== null && dice.chance(rate);
+      if (isStruck) this.count(this.callName!);
+      return isStruck;
+    };
+    const transport = mutatingTransport(transportTo(device), dice, strikes);
+    const http = createHttp({ transport, clock, address: device.address });
+    const driver = driverOf(device.family);
+    const { wifiSetup } = driver;
+    if (wifiSetup) {
+      await this.call('listNetworks', () => wifiSetup.listNetworks(http));
+      await this.call('join', () => wifiSetup.join(http, HOME_WIFI.ssid, HOME_WIFI.password));
+      await clock.advance(2 * SECOND_MS);
+      await this.call('readJoinState', () => wifiSetup.readJoinState(http));
+    }
+    const pairing = { id: 'pairing', timeZone: TIME_ZONE, username: '', password: '' };
+    await this.call('pair', () => driver.pair(http, pairing));
+    await this.call('identify', () => driver.identify(http));
+
+    // The client needs a true token and serial to get any further.
+    const token = await clock.until(driver.pair(http, pairing));
+    const identity = await clock.until(driver.identify(http));
+    const { notebook } = this.notes;
+    const context = {
+      http,
+      identity,
+      token,
+      clock,
+      notebook,
+      phoneTimeZone: () => TIME_ZONE,
+      newId: () => home.newId(),
+    };
+    device.robot.change(({ state, body }) => {
+      state.schedule.entries = [{ id: 'weekend', weekdays: [6, 7], startTime: '10:00', enabled: true }];
+      body.obey('start');
+    });
+    await clock.advance(MINUTE_MS);
+    const client = await this.insist('connect', () => driver.connect(context));
+    await this.insist('getStatus', () => client.getStatus());
+    await this.useFloor(client);
+    await this.useSettings(client);
+  }
+
+  private async useFloor(client: RobotClient): Promise<void> {
+    const { robot } = this.device;
+    for (const type of ['pause', 'resume', 'stop', 'spot', 'dock', 'start'] as const) {
+      await this.followStream(
+        client,
+        () => type === 'resume' && robot.change(({ body }) => body.raiseFault('stuck', 'Stuck')),
+      );
+      const surveyed = client.surveyMap && (await this.call('surveyMap', () => client.surveyMap!()));
+      const status = await this.call(
+        'getStatus',
+        () => client.getStatus(),
+        (value) => assertStorable(statusSchema, value),
+      );
+      const mapId = surveyed ?? status?.mapId;
+      const runId = status?.latestRunId;
+      if (mapId) await this.call('getMap', () => client.getMap(mapId), assertStorableMap);
+      if (runId) await this.call('getCoverage', () => client.getCoverage(runId), assertStorableCoverage);
+      await this.call('readLog', () => client.readLog(0), assertStorablePage);
+
+      const id = this.home.newId();
+      const place = { x: 0, y: 0, ...status?.position, mapId: mapId ?? '' };
+      await this.call('send', () => client.send(type === 'spot' ? { id, type, place } : { id, type }));
+      if (client.checkCommand) await this.call('checkCommand', () => client.checkCommand!(id));
+    }
+  }
+
+  private async followStream({ stream }: RobotClient, meanwhile: () => void): Promise<void> {
+    const { clock } = this.home;
+    clock.after(SECOND_MS, meanwhile);
+    if (!stream) return clock.advance(4 * SECOND_MS);
+    const closer = new AbortController();
+    const statuses: unknown[] = [];
+    clock.after(4 * SECOND_MS, () => closer.abort());
+    await this.call('stream', () =>
+      stream.follow({ onStatus: (status) => statuses.push(status), onAlive() {} }, closer.signal),
+    );
+    for (const status of statuses) assertStorable(statusSchema, status);
+  }
+
+  private async useSettings(client: RobotClient): Promise<void> {
+    const check = (value: unknown): void => assertStorable(scheduleSchema, value);
+    await this.call('setName', () => client.setName('Dusty'));
+    const { version, entries } = await this.insist('getSchedule', () => client.getSchedule(), check);
+    const switchedOff = entries.map((entry) => ({ ...entry, enabled: false }));
+    await this.call('putSchedule', () => client.putSchedule(version, switchedOff), check);
+    if (client.realignSchedule) await this.call('realignSchedule', () => client.realignSchedule!());
+    if (client.setTimeZone) await this.call('setTimeZone', () => client.setTimeZone!('UTC'), check);
+    if (client.setClock) await this.call('setClock', () => client.setClock!(this.home.clock.now()));
+    if (client.unpair) await this.call('unpair', () => client.unpair!());
+  }
+
+  /** Null where it failed as it may. */
+  private async call<Value>(
+    name: string,
+    work: () => Promise<Value>,
+    check?: (value: Value) => void,
+  ): Promise<Value | null> {
+    this.callName = name;
+    try {
+      const value = await this.home.clock.until(work(), MINUTE_MS);
+      check?.(value);
+      return value;
+    } catch (error) {
+      if (!(error instanceof RobotError)) throw new Error(`In ${name}`, { cause: error });
+      this.count('failed as a RobotError');
+      return null;
+    } finally {
+      this.callName = null;
+      this.notes.assertStorableNotes();
+    }
+  }
+
+  private async insist<Value>(
+    name: string,
+    work: () => Promise<Value>,
+    check?: (value: Value) => void,
+  ): Promise<Value> {
+    for (let tries = 0; tries < 200; tries++) {
+      const value = await this.call(name, work, check);
+      if (value !== null) return value;
+    }
+    throw new Error(`${name} never worked again`);
+  }
+}
+
+export function fuzzDriver(family: RobotFamily, dice: Dice, count: (what: string) => void): Promise<void> {
+  return new Round(family, dice, count).run();
+}
