@@ -1,6 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
 import { HOME_WIFI } from '@/lib/stand-in/access';
+import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
 import {
   button,
@@ -14,32 +13,6 @@ import {
 } from './support/steps';
 
 const WIDE_NAME = '扫地机器人'.repeat(7).slice(0, 32);
-
-async function expectAccessible(page: Page) {
-  // Mid-fade, colours are not what anyone reads.
-  await page.waitForFunction(() =>
-    document
-      .getAnimations()
-      .every(
-        ({ effect, playState }) => playState !== 'running' || effect?.getTiming().iterations === Infinity,
-      ),
-  );
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect
-    .soft(grave.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join(' ')}`))
-    .toEqual([]);
-
-  const misfits = await page.getByRole('button').evaluateAll((buttons) =>
-    buttons.flatMap((element) => {
-      const { left, right, width, height } = element.getBoundingClientRect();
-      return left < 0 || right > innerWidth || Math.min(width, height) < 42
-        ? [element.ariaLabel ?? element.textContent]
-        : [];
-    }),
-  );
-  expect.soft(misfits, 'buttons off the side of the screen, or too small for a thumb').toEqual([]);
-}
 
 const LOOKS = [
   {

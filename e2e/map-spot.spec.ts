@@ -1,7 +1,7 @@
+import { expectAccessible } from './support/accessible';
 import {
   cleanFor,
   drawnAt,
-  expectAccessible,
   finishRun,
   floorWidth,
   gap,
@@ -10,7 +10,7 @@ import {
   OPEN_FLOOR,
   openMap,
   WALL,
-} from './map-steps';
+} from './support/map-steps';
 import { expect, test } from './support/fixtures';
 import { button, pairRobot, shown, tab } from './support/steps';
 

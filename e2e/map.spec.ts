@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { ROBOT_FAMILIES, type Point } from '@/lib/robot/model';
 import { DOCK_TILE, tileCentre } from '@/lib/stand-in/floor-plan';
+import { expectAccessible } from './support/accessible';
 import {
   cleanFor,
   drawnAt,
-  expectAccessible,
   finishRun,
   floorWidth,
   gap,
@@ -12,7 +12,7 @@ import {
   onMap,
   OPEN_FLOOR,
   openMap,
-} from './map-steps';
+} from './support/map-steps';
 import { expect, test } from './support/fixtures';
 import { button, pairRobot, shown, tab } from './support/steps';
 

@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { summaryOf } from '@/lib/stand-in/body';
 import { formatArea, formatDuration } from '@/text/format';
-import { expectAccessible, finishRun, onMap } from './map-steps';
+import { expectAccessible } from './support/accessible';
+import { finishRun, onMap } from './support/map-steps';
 import { expect, test } from './support/fixtures';
 import { button, pairRobot, shown, tab } from './support/steps';
 

@@ -10,7 +10,7 @@ export function shortWeekday(weekday: number): string {
   return WEEKDAY_NAMES[weekday - 1].slice(0, 3);
 }
 
-export function startOfDay(at: number): number {
+function startOfDay(at: number): number {
   return new Date(at).setHours(0, 0, 0, 0);
 }
 

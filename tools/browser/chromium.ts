@@ -20,7 +20,7 @@ const QUIET_FLAGS = [
 ];
 
 /** `CHROMIUM_PATH` if set, else an installed Chromium or Chrome, else Playwright's own. */
-export function findChromium(): string | undefined {
+function findChromium(): string | undefined {
   const chosen = process.env.CHROMIUM_PATH;
   if (chosen && !existsSync(chosen)) throw new Error(`CHROMIUM_PATH names ${chosen}, which does not exist.`);
   const folders: string[] = (process.env.PATH ?? '').split(delimiter);

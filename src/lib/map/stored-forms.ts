@@ -6,7 +6,8 @@ import { obstacleSchema, pointSchema } from '@/lib/storage/model-schemas';
 
 /** Maps and coverage as they are stored: their cells deflated, then base64. */
 
-const pack = (bytes: Uint8Array): string => fromByteArray(deflateSync(bytes));
+// The default level is a quarter smaller, and holds up a phone's interpreter four times as long.
+const pack = (bytes: Uint8Array): string => fromByteArray(deflateSync(bytes, { level: 1 }));
 
 const packedBytes = z.pipe(
   z.string(),

@@ -1,4 +1,4 @@
-import type { EventType, RobotStatus } from './model';
+import type { EventType, ObstacleType, RobotStatus } from './model';
 
 /** `info` needs nothing, `notice` can wait, `action` needs a person now, `service` a restart or repair. */
 export const SEVERITIES = ['info', 'notice', 'action', 'service'] as const;
@@ -86,4 +86,10 @@ export function faultOf({ state, errorCode, vendorCode, message }: RobotStatus):
 export function faultEventType(code: string): EventType {
   if (code === 'stuck') return 'stuck';
   return code === 'battery_low' ? 'low_battery' : 'error';
+}
+
+/** The marker that a fault leaves on the map. */
+export function markerTypeOf(code: string): ObstacleType {
+  if (code === 'stuck' || code === 'cliff') return code;
+  return code === 'bumper_stuck' ? 'bumper' : 'other';
 }

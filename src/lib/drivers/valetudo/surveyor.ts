@@ -2,13 +2,7 @@ import { dequal } from 'dequal';
 import * as z from 'zod/mini';
 import { RobotError } from '@/lib/robot/errors';
 import { markerTypeOf } from '@/lib/robot/faults';
-import {
-  OBSTACLE_TYPES,
-  type FloorMap,
-  type Place,
-  type Pose,
-  type RunCoverage,
-} from '@/lib/robot/model';
+import { OBSTACLE_TYPES, type FloorMap, type Place, type Pose, type RunCoverage } from '@/lib/robot/model';
 import type { ClientContext, Note } from '../driver';
 import type { Api } from './api';
 import type { RobotFault } from './fault-kinds';
