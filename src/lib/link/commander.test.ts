@@ -162,6 +162,19 @@ it('sends Stop at once while another command hangs', async () => {
   expect([await pausing, await stopping, shown().command]).toEqual([false, true, null]);
 });
 
+it('takes a double tap on Stop as one, and lets the user stop again while a lost Stop is waited for', async () => {
+  const { clock, tap, device, taken } = await setUp();
+  await clock.until(tap('start'));
+  device.plan({ kind: 'timeout', on: 'commands' });
+  void tap('stop');
+  await clock.advance(300);
+  expect(await tap('stop')).toBe(false);
+  await clock.advance(2000);
+  expect(taken()).toEqual(['start']);
+  expect(await clock.until(tap('stop'))).toBe(true);
+  expect(taken()).toEqual(['start', 'stop']);
+});
+
 it("drops a command's late answer once a newer status has arrived", async () => {
   const { clock, tap, device, state, phone } = await setUp();
   device.plan({ kind: 'slow', on: 'commands', delayMs: 3000 });

@@ -15,6 +15,8 @@ import { blockerOf, isUnderWay } from './controls';
 
 const EFFECT_LIMIT_MS = 10 * SECOND_MS;
 const STOP_BEFORE_SPOT_LIMIT_MS = 15 * SECOND_MS;
+/** A second Stop this soon is the same tap. */
+const DOUBLE_TAP_MS = 2 * SECOND_MS;
 /** Later than this, the robot's state says nothing about a command that went unanswered. */
 const EVIDENCE_LASTS_MS = 2 * MINUTE_MS;
 
@@ -52,6 +54,7 @@ export class Commander {
   async order(order: Order): Promise<boolean> {
     const connection = this.currentConnection();
     if (!connection || blockerOf(order.type, this.slot.get())) return false;
+    if (order.type === 'stop' && this.hasJustSentStop) return false;
     const type = commandToSend(order.type, this.status);
     const mustStop = order.type === 'spot' && spotNeedsStop(this.status);
     if (order.type === 'spot' && mustStop && !order.stopFirst) return false;
@@ -116,6 +119,12 @@ export class Commander {
         slot.set({ command: { ...command, problem: NO_EFFECT } });
       else if (sent.wasAnswered && command.step === null) slot.set({ command: null });
     }
+  }
+
+  private get hasJustSentStop(): boolean {
+    const { command } = this.slot.get();
+    const sinceSentMs = this.env.clock.now() - (this.sent?.at ?? -Infinity);
+    return isUnderWay(command) && command.type === 'stop' && sinceSentMs < DOUBLE_TAP_MS;
   }
 
   private get status(): RobotStatus {

@@ -14,7 +14,7 @@ export function blockerOf(
   { link, sighting, command }: Pick<RobotState, 'link' | 'sighting' | 'command'>,
 ): Blocker | null {
   if (link.state !== 'connected' || !sighting) return 'not_connected';
-  // Stop is never held up by another command, only by itself.
-  if (isUnderWay(command) && (type !== 'stop' || command.type === 'stop')) return 'command_under_way';
+  // Stop is never held up, not even by an earlier Stop that may have been lost.
+  if (isUnderWay(command) && type !== 'stop') return 'command_under_way';
   return stateAllows(type, sighting.status) ? null : 'state';
 }
