@@ -36,7 +36,9 @@ const pageSchema = z.object({
   error: z.nullable(z.string()),
   /** Errors that the status showed, whose events must not make a second row. */
   shown: z.array(z.object({ text: z.string(), at: z.number() })),
-  notices: z.array(z.object({ key: z.string(), code: z.string(), text: z.string() })),
+  notices: z.array(
+    z.object({ key: z.string(), code: z.string(), text: z.string(), at: z.nullable(z.number()) }),
+  ),
 });
 type Page = z.infer<typeof pageSchema>;
 
@@ -77,8 +79,8 @@ export class EventReader {
   }
 
   /** Notices that nobody has dealt with. */
-  get notices(): RobotFault[] {
-    return this.note.get().notices.map(({ code, text }) => ({ code, text, vendorCode: null }));
+  get notices(): (RobotFault & { at: number | null })[] {
+    return this.note.get().notices.map(({ code, text, at }) => ({ code, text, at, vendorCode: null }));
   }
 
   /** Whether the last look showed no error, or another one. */
@@ -136,7 +138,7 @@ export class EventReader {
     if (notice && !event.processed) {
       page.notices = [
         ...page.notices.filter(({ code }) => code !== notice.code),
-        { ...notice, key: keyOf(event) },
+        { ...notice, key: keyOf(event), at },
       ];
       return;
     }

@@ -98,6 +98,17 @@ describe('faults in the log', () => {
     expect(await faultRows(await phone.connect())).toEqual(['+stuck', '-stuck', '+stuck']);
   });
 
+  it("gives a notice from before the pairing the robot's own time", async () => {
+    const { robot, clock, addPhone } = newValetudoHome();
+    const raisedAt = clock.now();
+    robot.change(({ body }) => body.raiseFault('bin_full'));
+    await clock.advance(10 * MINUTE_MS);
+    const { client } = await addPhone();
+    await clock.advance(MINUTE_MS);
+    await client.getStatus();
+    expect((await client.readLog(0)).items).toMatchObject([{ event: { code: 'bin_full', at: raisedAt } }]);
+  });
+
   it.each(['bin_full', 'part_worn'])(
     'shows %s as a notice until it is dismissed or a run starts',
     async (code) => {
