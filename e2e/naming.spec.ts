@@ -101,3 +101,22 @@ test.describe('a robot that cannot hold the name', () => {
     await expect(shown(page, 'Küche · Saved on this phone only')).toBeVisible();
   });
 });
+
+test('Save stays in view when a keyboard takes half of a small screen', async ({ page, simulator }) => {
+  const expectSaveAboveKeyboard = async () => {
+    await field(page, 'Robot name').fill('x'.repeat(40));
+    await page.setViewportSize({ width: 320, height: 290 });
+    await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+    await expect(field(page, 'Robot name')).toBeInViewport({ ratio: 1 });
+    await page.setViewportSize({ width: 320, height: 568 });
+    await saveName(page, 'Kitchen bot');
+  };
+  await page.goto('/pair');
+  await connectByAddress(page, simulator);
+  await expectSaveAboveKeyboard();
+  await page.getByTestId('robot-name').click();
+  await expectSaveAboveKeyboard();
+  await button(page, 'Settings').click();
+  await button(page, /^Rename robot/).click();
+  await expectSaveAboveKeyboard();
+});

@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
+import { KeptInView } from '@/components/ui/FormScroll';
 import { Column, layout, Row } from '@/components/ui/Layout';
 import { Strip } from '@/components/ui/Strip';
 import { isNameTaken, nextFreeName, readName } from '@/lib/robot/name';
@@ -72,10 +73,12 @@ export function NameForm({ onSaved, onCancel }: Props): ReactElement {
           />
         </Strip>
       )}
-      <Row wrap>
-        {onCancel && <Button label={words.cancel} onPress={onCancel} style={layout.share} />}
-        <Button look="main" label={words.save} onPress={() => void save()} style={layout.share} />
-      </Row>
+      <KeptInView>
+        <Row wrap>
+          {onCancel && <Button label={words.cancel} onPress={onCancel} style={layout.share} />}
+          <Button look="main" label={words.save} onPress={() => void save()} style={layout.share} />
+        </Row>
+      </KeptInView>
     </Column>
   );
 }

@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScroll } from '@/components/ui/FormScroll';
 import { layout } from '@/components/ui/Layout';
 import { size, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/palette';
@@ -45,15 +46,15 @@ export function Page({ header, footer, fixed, pushed, children }: Props): ReactE
           </View>
         ) : (
           <>
-            <ScrollView
+            <FormScroll
               tabIndex={0}
-              keyboardShouldPersistTaps="handled"
+
               contentContainerStyle={styles.content}
             >
               {!pinsEnds && <View style={styles.unpadded}>{header}</View>}
               {children}
               {!pinsEnds && footer}
-            </ScrollView>
+            </FormScroll>
             <ToastStack />
           </>
         )}

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/palette';
 import { useLargeText } from '@/theme/typography';
 import { Card } from './Card';
+import { FormScroll } from './FormScroll';
 import { layout } from './Layout';
 import { useReducedMotion } from './motion';
 
@@ -35,8 +36,7 @@ export function Overlay({ label, anchor, onClose, holdsInput, children }: Props)
       aria-label={label}
     >
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: scrim }]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScroll
           contentContainerStyle={[
             styles.room,
             anchor === 'center' && styles.centered,
@@ -50,7 +50,7 @@ export function Overlay({ label, anchor, onClose, holdsInput, children }: Props)
             onPress={holdsInput ? undefined : onClose}
           />
           <Card style={styles.card}>{children}</Card>
-        </ScrollView>
+        </FormScroll>
       </KeyboardAvoidingView>
     </Modal>
   );
