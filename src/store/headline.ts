@@ -1,10 +1,10 @@
 import { useShallow } from 'zustand/react/shallow';
-import { headlineOf, type Headline } from '@/text/headline';
+import { headlineOf, type Headline, type HeadlineFacts } from '@/text/headline';
 import { isAreaApproximate } from '@/text/runs';
 import { useNow } from './now';
 import { useRobot } from './robot';
 
-export function useHeadline(): Headline {
+export function useHeadline(supposing?: Partial<HeadlineFacts>): Headline {
   const now = useNow();
   return useRobot(
     useShallow((robot) =>
@@ -13,6 +13,7 @@ export function useHeadline(): Headline {
         latestRun: robot.history.runs.at(-1),
         areaIsApproximate: isAreaApproximate(robot.profile),
         now,
+        ...supposing,
       }),
     ),
   );

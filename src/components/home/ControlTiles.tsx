@@ -4,15 +4,17 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import StepForward from 'lucide-react-native/icons/step-forward';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Touch } from '@/components/ui/Touch';
+import type { CommandState } from '@/lib/household/robot-state';
 import { blockerOf, isUnderWay } from '@/lib/link/controls';
 import { stateAllows } from '@/lib/robot/command-rules';
 import type { CommandType } from '@/lib/robot/model';
+import { systemClock } from '@/lib/util/clock';
 import { useRobot, useSession } from '@/store/robot';
 import { COMMAND_LABEL } from '@/text/commands';
 import { whyStartIsOff } from '@/text/home';
@@ -21,6 +23,9 @@ import { usePalette } from '@/theme/palette';
 import { useLargeText } from '@/theme/typography';
 
 type TileCommand = Exclude<CommandType, 'spot'>;
+
+/** A robot that is quicker than this would only make the spinner flash. */
+const SPINNER_AFTER_MS = 150;
 
 const ICONS: Record<TileCommand, LucideIcon> = {
   start: Play,
@@ -47,8 +52,13 @@ export function ControlTiles(): ReactElement {
 
 function TileIcon({ type, iconSize }: { type: TileCommand; iconSize: number }): ReactElement {
   const { blue } = usePalette();
-  const waiting = useRobot(({ command }) => isUnderWay(command) && command.type === type);
-  if (!waiting) return <Icon glyph={ICONS[type]} ink="blue" size={iconSize} />;
+  const waiting = useRobot(({ command }) => (isUnderWay(command) && command.type === type ? command : null));
+  const [slow, setSlow] = useState<CommandState | null>(null);
+  useEffect(
+    () => (waiting ? systemClock.after(SPINNER_AFTER_MS, () => setSlow(waiting)) : undefined),
+    [waiting],
+  );
+  if (!waiting || slow !== waiting) return <Icon glyph={ICONS[type]} ink="blue" size={iconSize} />;
   return <ActivityIndicator aria-hidden color={blue.text} style={{ width: iconSize, height: iconSize }} />;
 }
 

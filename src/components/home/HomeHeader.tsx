@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -19,15 +19,14 @@ import { linkLook } from '@/text/link';
 import { namingText } from '@/text/naming';
 import { radius, size, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/palette';
+import { useNarrowScreen } from '@/theme/screen';
 import { useLargeText } from '@/theme/typography';
 import { Battery } from './Battery';
-
-const NARROW_WIDTH = 360;
 
 export function HomeHeader({ onOpenSheet }: { onOpenSheet(): void }): ReactElement {
   const { glass, outline } = usePalette();
   const largeText = useLargeText();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useNarrowScreen();
   const { id } = useSession().slot;
   const name = useRobotName();
   const link = useRobot((robot) => robot.link);

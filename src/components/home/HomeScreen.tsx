@@ -42,7 +42,8 @@ export function HomeScreen(): ReactElement {
 
 function LiveFigure(): ReactElement {
   const live = useIsConnected();
-  const { tone } = useHeadline();
+  // The robot's light follows the robot alone, not a command that is still on its way.
+  const { tone } = useHeadline({ command: null });
   const scene = useRobot(({ sighting }) => {
     if (sighting?.status.state === 'charging') return 'dock';
     return live && sighting && isCleaning(sighting.status) ? 'cleaning' : 'floor';

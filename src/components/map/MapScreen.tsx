@@ -1,6 +1,6 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Page } from '@/components/shell/Page';
 import { TabHeader } from '@/components/shell/TabHeader';
@@ -17,6 +17,7 @@ import { formatMoment } from '@/text/format';
 import { mapText, runCaption, spotText } from '@/text/map';
 import { words } from '@/text/words';
 import { space } from '@/theme/metrics';
+import { useNarrowScreen } from '@/theme/screen';
 import { useLargeText } from '@/theme/typography';
 import { MapCard, type MapHandle } from './MapCard';
 import { MapNotices } from './MapNotices';
@@ -24,8 +25,6 @@ import { MarkerSheet } from './MarkerSheet';
 import { NoMap } from './NoMap';
 import { SpotSheet } from './SpotSheet';
 import { useMarkerChoice } from './use-marker-choice';
-
-const NARROW_WIDTH = 360;
 
 export function MapScreen(): ReactElement {
   const now = useNow();
@@ -39,7 +38,7 @@ export function MapScreen(): ReactElement {
   const [chosen, choose] = useMarkerChoice(markers);
   const card = useRef<MapHandle>(null);
   const scrolls = useLargeText();
-  const narrow = useWindowDimensions().width < NARROW_WIDTH;
+  const narrow = useNarrowScreen();
 
   const placePin = (place: Point): void => {
     choose([]);

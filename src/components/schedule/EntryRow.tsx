@@ -1,7 +1,8 @@
+import { dequal } from 'dequal';
 import Check from 'lucide-react-native/icons/check';
 import SyncOff from 'lucide-react-native/icons/refresh-cw-off';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/ui/AppText';
@@ -10,31 +11,29 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Toggle } from '@/components/ui/Toggle';
 import { Touch } from '@/components/ui/Touch';
+import type { ScheduleEntry } from '@/lib/robot/model';
 import type { ScheduleRow } from '@/lib/schedule/local-copy';
-import type { EditProblem } from '@/lib/schedule/schedule-editor';
 import { useSession } from '@/store/robot';
-import { showWarning } from '@/store/toasts';
-import { editFailureText, editProblemText, scheduleText } from '@/text/schedule';
+import { editFailureText, scheduleText } from '@/text/schedule';
 import { words } from '@/text/words';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/palette';
+import { reportEdit } from './report-edit';
 
-interface Props {
-  row: ScheduleRow;
+interface Props extends ScheduleRow {
   dayName: string;
   /** False for a robot whose entries can only be switched. */
   editable: boolean;
-  onEdit(): void;
-  onDelete(): void;
+  onEdit(entry: ScheduleEntry): void;
+  onDelete(entry: ScheduleEntry): void;
 }
 
-export async function reportEdit(edit: Promise<EditProblem | null>): Promise<void> {
-  const problem = await edit;
-  if (problem) showWarning(editProblemText(problem));
-}
-
-export function EntryRow({
-  row: { entry, syncState, deleting, failure },
+// A swipeable row is costly, so an edit must not redraw the whole week.
+export const EntryRow = memo(function EntryRow({
+  entry,
+  syncState,
+  deleting,
+  failure,
   dayName,
   editable,
   onEdit,
@@ -52,7 +51,7 @@ export function EntryRow({
 
   const askToDelete = (): void => {
     swipeable.current?.close();
-    onDelete();
+    onDelete(entry);
   };
   const deleteSign = (): ReactElement => (
     <View style={[styles.deleteSign, { backgroundColor: danger }]}>
@@ -74,7 +73,7 @@ export function EntryRow({
           <Frame
             aria-label={canEdit ? `${scheduleText.editLabel(label)}, ${syncText}` : undefined}
             // A mouse ends its swipe with a click.
-            onPress={canEdit ? () => isSwiping.current || onEdit() : undefined}
+            onPress={canEdit ? () => isSwiping.current || onEdit(entry) : undefined}
             style={styles.time}
           >
             <AppText
@@ -118,7 +117,7 @@ export function EntryRow({
       </Column>
     </Swipeable>
   );
-}
+}, dequal);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.card, paddingVertical: 2 },

@@ -18,7 +18,7 @@ import { showWarning } from '@/store/toasts';
 import { editProblemText, entryText, scheduleText } from '@/text/schedule';
 import { words } from '@/text/words';
 import { EntryForm } from './EntryForm';
-import { reportEdit } from './EntryRow';
+import { reportEdit } from './report-edit';
 import { ScheduleNotes } from './ScheduleNotes';
 import { Week } from './Week';
 
@@ -35,6 +35,9 @@ export function ScheduleScreen(): ReactElement {
   const [task, setTask] = useState<Task | null>(null);
   // Some robots' statuses do not say when another phone has changed the schedule.
   useFocusEffect(useCallback(() => session.refreshSchedule(), [session]));
+
+  const edit = useCallback((entry: ScheduleEntry) => setTask({ kind: 'edit', entry }), []);
+  const askToDelete = useCallback((entry: ScheduleEntry) => setTask({ kind: 'delete', entry }), []);
 
   const rows = scheduleRows(copy);
   const add = (): void => {
@@ -53,12 +56,7 @@ export function ScheduleScreen(): ReactElement {
       <Page header={header}>
         <ScheduleNotes />
         {rows.length > 0 ? (
-          <Week
-            rows={rows}
-            editable={ability === 'edit'}
-            onEdit={(entry) => setTask({ kind: 'edit', entry })}
-            onDelete={(entry) => setTask({ kind: 'delete', entry })}
-          />
+          <Week rows={rows} editable={ability === 'edit'} onEdit={edit} onDelete={askToDelete} />
         ) : (
           <EmptyState
             icon={CalendarDays}

@@ -37,11 +37,11 @@ export function Week({ rows, editable, onEdit, onDelete }: Props): ReactElement 
             {ofDay.map((row) => (
               <EntryRow
                 key={row.entry.id}
-                row={row}
+                {...row}
                 dayName={dayName}
                 editable={editable}
-                onEdit={() => onEdit(row.entry)}
-                onDelete={() => onDelete(row.entry)}
+                onEdit={onEdit}
+                onDelete={onDelete}
               />
             ))}
           </Column>

@@ -83,6 +83,7 @@ function endOfRun(cells: Uint8Array, fours: Uint32Array, from: number, limit: nu
 function trace(map: FloorMap): FloorOutline {
   const { cells, width, height, resolutionCm, originX, originY, dock } = map;
   const fours = new Uint32Array(new Uint8Array(cells).buffer, 0, cells.length >> 2);
+  const { free, wall } = Cell;
   const floor: RowEdges = [];
   const walls: RowEdges = [];
   let [left, top, right, bottom] = [width, height, 0, 0];
@@ -94,8 +95,8 @@ function trace(map: FloorMap): FloorOutline {
       const from = x;
       const cell = cells[start + x];
       x = endOfRun(cells, fours, start + x, start + width) - start;
-      if (cell !== Cell.free && cell !== Cell.wall) continue;
-      (cell === Cell.free ? floor : walls)[y].push(from, x);
+      if (cell !== free && cell !== wall) continue;
+      (cell === free ? floor : walls)[y].push(from, x);
       if (from < left) left = from;
       if (x > right) right = x;
       if (y < top) top = y;

@@ -97,9 +97,10 @@ export class Atlas {
   }
 
   private estimateProgress(runId: string, map: FloorMap, grid: CleanedGrid): void {
-    const floorCells = map.cells.reduce((count, cell) => count + Number(cell === Cell.free), 0);
+    const { free } = Cell;
+    const floorCells = map.cells.reduce((count, cell) => count + Number(cell === free), 0);
     let cleanedCells = 0;
-    forEachCleaned(grid, map, (index) => (cleanedCells += Number(map.cells[index] === Cell.free)));
+    forEachCleaned(grid, map, (index) => (cleanedCells += Number(map.cells[index] === free)));
     // Only the robot can say that it has finished.
     if (floorCells > 0)
       this.progress = { runId, percent: Math.min(99, Math.floor((100 * cleanedCells) / floorCells)) };

@@ -133,8 +133,10 @@ export function coverageOf({ map, paths }: Floor): Uint8Array {
   const { cells, resolutionCm } = map;
   const bits = new Uint8Array(coverageByteLength(map));
   const reachCells = Math.max(0, Math.round((CLEANING_WIDTH_CM / resolutionCm - 1) / 2));
+  // The bundler looks an import up at each use, which is too slow for every cell.
+  const [free, mark] = [Cell.free, markCovered];
   const visit = (index: number): void => {
-    if (cells[index] === Cell.free) markCovered(bits, index);
+    if (cells[index] === free) mark(bits, index);
   };
   let visits = 0;
   for (const points of paths) {
