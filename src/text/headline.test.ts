@@ -54,6 +54,7 @@ describe("Home's sentence", () => {
   it('gives the figures of a run that has just finished, and none that the robot left out', () => {
     expect(sentenceOf({ state: 'charging' }, ended({}))).toBe('Finished: 31 m² in 44 min');
     expect(sentenceOf({}, { ...ended({}), areaIsApproximate: true })).toBe('Finished: about 31 m² in 44 min');
+    expect(sentenceOf({}, ended({ areaM2: null }))).toBe('Finished after 44 min');
     expect(sentenceOf({}, ended({ areaM2: null, durationSec: null }))).toBe('Finished');
   });
 

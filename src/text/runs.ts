@@ -25,19 +25,18 @@ export function isAreaApproximate({ capabilities }: Pick<Profile, 'capabilities'
 /** How a run ended, with only the figures that the robot gave. */
 export function runOutcomeText({ result, areaM2, durationSec }: CleaningRun, approximate: boolean): string {
   const duration = durationSec === null ? null : formatDuration(durationSec);
-  const figures = [areaM2 === null ? null : formatArea(areaM2, approximate), duration]
-    .filter(Boolean)
-    .join(' in ');
   const after = duration ? ` after ${duration}` : '';
+  const figures =
+    areaM2 === null ? after : `: ${formatArea(areaM2, approximate)}${duration ? ` in ${duration}` : ''}`;
   switch (result) {
     case 'completed':
-      return figures ? `Finished: ${figures}` : 'Finished';
+      return `Finished${figures}`;
     case 'stopped':
       return `Stopped${after}`;
     case 'error':
       return `Ended with an error${after}`;
     case 'unknown':
-      return figures ? `Run ended: ${figures}` : 'Run ended';
+      return `Run ended${figures}`;
     case 'running':
       return RUN_RESULT_LOOK.running.label;
   }

@@ -17,7 +17,10 @@ describe.each(ROBOT_FAMILIES)('a %s robot', (family) => {
 
     const { history, maps, sighting } = phone.robot(device);
     expect(sighting?.status.state).toBe('charging');
-    expect(history.runs).toMatchObject([{ result: 'completed' }]);
+    // The stand-in's whole floor, with its four obstacles and the place where it was stuck.
+    expect(history.runs).toMatchObject([
+      { result: 'completed', areaM2: expect.closeTo(33.3, 1), obstacleCount: 5 },
+    ]);
     expect(history.events.filter(({ episode }) => episode)).toMatchObject([
       { code: 'stuck', episode: { open: false } },
     ]);

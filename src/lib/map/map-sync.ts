@@ -6,8 +6,9 @@ import { failedAs, RobotError } from '@/lib/robot/errors';
 import type { FloorMap, RobotStatus } from '@/lib/robot/model';
 import type { MapIndex } from '@/lib/storage/record-schemas';
 import { SECOND_MS, sleep, type Clock } from '@/lib/util/clock';
-import { coverageByteLength } from './grid';
+import { coverageByteLength, coveredAreaM2 } from './grid';
 import type { MapLibrary } from './map-library';
+import { withMeasurements, type Measurement } from './run-figures';
 
 const REFRESH_MS = 10 * SECOND_MS;
 /** Compressing a large map takes several frames, so it waits until the map is drawn. */
@@ -31,6 +32,9 @@ export class MapSync {
   /** Each older run gets one answer a connection, so that a bad one cannot hold up the rest. */
   private readonly triedRunIds = new Set<string>();
 
+  /** Kept until the log has told of the run's end, which may come after its coverage. */
+  private readonly measured = new Map<string, Measurement>();
+
   constructor(private readonly setup: MapSyncSetup) {
     const { connection, clock, slot, isLive } = setup;
     this.chore = new Chore(
@@ -52,6 +56,7 @@ export class MapSync {
   }
 
   onHistorySynced(): void {
+    this.fileMeasurements();
     if (this.runsWanted().length > 0 || this.index.runs.length > this.setup.slot.get().history.runs.length)
       this.chore.request();
   }
@@ -88,6 +93,7 @@ export class MapSync {
         await (this.surveyDue ? this.survey() : this.fetchOlderRun(runId));
       }
     } finally {
+      this.fileMeasurements();
       await this.setup.library.tidy();
     }
   }
@@ -147,6 +153,11 @@ export class MapSync {
         (library.hasMap(mapId) || (await library.storeMap(map))) &&
         (await library.storeCoverage(runId, coverage));
       if (stored && final) this.record(runId, mapId, true);
+      if (final)
+        this.measured.set(runId, {
+          areaM2: coveredAreaM2(map, coverage.bits),
+          obstacleCount: coverage.obstacles.length,
+        });
     } catch (error) {
       if (!failedAs(error, 'not_found')) throw error;
       const earlier = library.hasCoverage(runId)
@@ -164,6 +175,14 @@ export class MapSync {
   private async fetchMap(mapId: string): Promise<FloorMap> {
     if (this.lastMap?.id !== mapId) this.lastMap = await this.setup.connection.client.getMap(mapId);
     return this.lastMap;
+  }
+
+  private fileMeasurements(): void {
+    const { slot } = this.setup;
+    const { history } = slot.get();
+    const runs = withMeasurements(history.runs, this.measured);
+    if (runs !== history.runs) void slot.save('history', { ...history, runs });
+    for (const { id, result } of runs) if (result !== 'running') this.measured.delete(id);
   }
 
   private record(runId: string, mapId: string | null, final: boolean): void {

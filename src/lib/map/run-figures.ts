@@ -1,6 +1,8 @@
 import type { CleaningRun, FloorMap, OpenRun, RunCoverage } from '@/lib/robot/model';
 import { coveredAreaM2 } from './grid';
 
+const AREA_TOLERANCE_M2 = 0.001;
+
 export type RunFigures = Pick<CleaningRun, 'areaM2' | 'durationSec' | 'obstacleCount'>;
 
 /** A run's coverage with the map that it belongs to. */
@@ -27,4 +29,26 @@ export function runFigures(run: CleaningRun, floor: RunFloor | null, open: OpenR
     durationSec: run.durationSec,
     obstacleCount: run.obstacleCount ?? marked,
   };
+}
+
+export interface Measurement {
+  areaM2: number;
+  obstacleCount: number;
+}
+
+/** Finished runs take the area of their coverage, so that list and detail agree. The same list where none changes. */
+export function withMeasurements<Run extends CleaningRun>(
+  runs: Run[],
+  measured: ReadonlyMap<string, Measurement>,
+): Run[] {
+  const updated = runs.map((run) => {
+    const figures = run.result === 'running' ? undefined : measured.get(run.id);
+    const agrees =
+      run.obstacleCount !== null &&
+      Math.abs((run.areaM2 ?? Infinity) - (figures?.areaM2 ?? 0)) < AREA_TOLERANCE_M2;
+    return !figures || agrees
+      ? run
+      : { ...run, areaM2: figures.areaM2, obstacleCount: run.obstacleCount ?? figures.obstacleCount };
+  });
+  return updated.some((run, index) => run !== runs[index]) ? updated : runs;
 }
