@@ -60,7 +60,7 @@ test('any name is shown, and sent, just as it was typed', async ({ page, simulat
   }
 });
 
-test("the sheet's field starts selected, and Escape keeps the old name", async ({ page, simulator }) => {
+test("the sheet's field starts selected, and Cancel keeps the old name", async ({ page, simulator }) => {
   await pairRobot(page, simulator);
   await page.getByTestId('robot-name').click();
   await expect(field(page, 'Robot name')).toBeFocused();
@@ -73,7 +73,7 @@ test("the sheet's field starts selected, and Escape keeps the old name", async (
     .toBe(11);
   await page.keyboard.type('Other');
   await expect(field(page, 'Robot name')).toHaveValue('Other');
-  await page.keyboard.press('Escape');
+  await button(page, 'Cancel').click();
   await expect(field(page, 'Robot name')).toBeHidden();
   await expect(page.getByTestId('robot-name')).toHaveText('Kitchen bot');
 });

@@ -150,7 +150,7 @@ function Actions({ row, isOpen, code }: EpisodeProps & { code: string }): ReactE
 }
 
 const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexBasis: textSize(180) },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(180) },
   step: { alignItems: 'flex-start' },
   number: { minWidth: 22, paddingVertical: 2, paddingHorizontal: 4, borderRadius: 99, alignItems: 'center' },
 });
