@@ -35,7 +35,7 @@ export const namingText = {
   field: 'Robot name',
   counter: (length: number): string => `${length}/${MAX_NAME_LENGTH}`,
   taken: 'Another robot has this name. You can keep it all the same.',
-  useFree: (name: string): string => `Use “${name}”`,
+  offerFree: (name: string): string => `Use “${name}”`,
   notStored: 'The phone could not save the name, so the old one stays. Free some storage and try again.',
   renamed: (name: string): string => `Renamed to ${name}`,
   renamedElsewhere: (former: string, name: string): string => `${former} is now called ${name}`,

@@ -61,7 +61,7 @@ export const scheduleText = {
   switchOnly: 'Add, change or delete them in the app that came with it.',
   otherZone: (zone: string): string => `Times are in the robot’s time zone, ${zone}`,
   phoneZone: (zone: string): string => `This phone is in ${zone}.`,
-  useZone: 'Use this phone’s time zone',
+  adoptZone: 'Use this phone’s time zone',
   zoneFailed: 'The robot did not take the time zone. Try again when it is connected.',
   rowLabel: (day: string, startTime: string): string => `${day} ${startTime}`,
   editLabel: (row: string): string => `Edit ${row}`,

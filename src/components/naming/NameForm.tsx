@@ -68,7 +68,7 @@ export function NameForm({ onSaved, onCancel }: Props): ReactElement {
       {freeName && (
         <Strip tone="amber" title={namingText.taken}>
           <Button
-            label={namingText.useFree(shownName({ name: freeName }))}
+            label={namingText.offerFree(shownName({ name: freeName }))}
             onPress={() => setValue('name', freeName)}
           />
         </Strip>

@@ -40,7 +40,7 @@ export function ScheduleNotes(): ReactElement {
           title={scheduleText.otherZone(robotZone)}
           detail={scheduleText.phoneZone(phoneZone)}
         >
-          <Button label={scheduleText.useZone} onPress={() => void adoptZone()} />
+          <Button label={scheduleText.adoptZone} onPress={() => void adoptZone()} />
         </Strip>
       )}
       {isSwitchOnly && (
