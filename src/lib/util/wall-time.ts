@@ -44,6 +44,8 @@ export function wallTimeAt(instant: number, timeZone: string): WallTime & { week
   for (const { type, value } of formatterFor(timeZone).formatToParts(instant)) {
     if (type in wall) wall[type as keyof WallTime] = Number(value);
   }
+  // Some engines call the first hour of the day 24, whatever they are asked.
+  wall.hour %= 24;
   return { ...wall, weekday: new Date(asUtc(wall)).getUTCDay() || 7 };
 }
 
