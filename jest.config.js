@@ -14,7 +14,8 @@ function project(platform) {
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       // As Metro does. The prebuilt copy has lost the shape by which its worklets are found.
-      '^react-native-gesture-handler/ReanimatedSwipeable$': '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^@/(.*)$': '<rootDir>/src/$1',
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
