@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These ship only as ES modules.
 const ES_MODULES = 'uuid|';
 
@@ -24,4 +26,9 @@ function project(platform) {
   };
 }
 
-module.exports = { testTimeout: 180_000, projects: [project('ios'), project('android')] };
+module.exports = {
+  testTimeout: 180_000,
+  // On two cores, the default is a single worker.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  projects: [project('ios'), project('android')],
+};

@@ -1,6 +1,10 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+
+// On two cores, the default is a single worker.
+config.maxWorkers = Math.min(availableParallelism(), 6);
 
 // zod re-exports its messages in every language. The app shows none of them.
 config.resolver.resolveRequest = (context, moduleName, platform) =>

@@ -3,5 +3,5 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
-  test: { include: ['{src,tools,plugins}/**/*.test.ts'], testTimeout: 120_000 },
+  test: { include: ['{src,tools,plugins}/**/*.test.ts'], testTimeout: 120_000, maxWorkers: '100%' },
 });
