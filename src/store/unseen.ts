@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { unseenCount } from '@/lib/history/seen';
+import type { History } from '@/lib/storage/record-schemas';
 import { useHousehold } from './household';
 import { useSession } from './robot';
 
@@ -14,8 +15,12 @@ export function useViewingHistory(): ReadonlySet<number> {
   const [newOrders, setNewOrders] = useState<ReadonlySet<number>>(new Set());
   useFocusEffect(
     useCallback(() => {
+      let checked: History | undefined;
       const see = (): void => {
         const { history } = session.slot.get();
+        // Most changes are statuses, which leave the history as it was.
+        if (history === checked) return;
+        checked = history;
         if (unseenCount(history) === 0) return;
         const orders = [...history.runs, ...history.events].flatMap(({ seen, order }) => (seen ? [] : order));
         setNewOrders((earlier) => new Set([...earlier, ...orders]));
