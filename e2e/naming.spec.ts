@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { LITERAL_NAMES } from '@/testing/names';
 import { expect, test } from './support/fixtures';
 import { button, connectByAddress, field, pairRobot, saveName, shown, tab } from './support/steps';
 
@@ -38,20 +39,7 @@ test('a rename on one phone reaches the other, and the old name is left in its o
 
 test('any name is shown, and sent, just as it was typed', async ({ page, simulator }) => {
   await pairRobot(page, simulator);
-  const names = [
-    'T8+ & Co #1',
-    'null',
-    '__proto__',
-    '$&',
-    '{name}',
-    '<b>x</b>',
-    '../x',
-    '扫地机器人',
-    '텍스트인풋',
-    'रोबोट',
-    '🇩🇪',
-    '👍🏽',
-  ];
+  const names = [...LITERAL_NAMES, '扫地机器人', '텍스트인풋', 'रोबोट', '🇩🇪', '👍🏽'];
   for (const name of names) {
     await rename(page, name);
     await expect(page.getByTestId('robot-name')).toHaveText(name);

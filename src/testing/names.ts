@@ -11,3 +11,6 @@ export const typedName: fc.Arbitrary<string> = fc.string({
   maxLength: 40,
   size: 'max',
 });
+
+/** Names that a URL, a template, a page or a file system would take for something else. */
+export const LITERAL_NAMES = ['T8+ & Co #1', 'null', '__proto__', '$&', '{name}', '<b>x</b>', '../x'];

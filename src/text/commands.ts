@@ -1,4 +1,4 @@
-import type { CommandState } from '@/lib/household/robot-state';
+import type { CommandProblem, CommandState } from '@/lib/household/robot-state';
 import { MIN_START_BATTERY_PERCENT } from '@/lib/robot/command-rules';
 import type { CommandType } from '@/lib/robot/model';
 import { BATTERY_TOO_LOW, failureText } from './failures';
@@ -36,28 +36,33 @@ export function underWayText({ type, step }: CommandState): string {
 
 export const TRY_AGAIN = 'Try again';
 
-export function commandProblemText({
-  type,
-  step,
-  problem,
-}: CommandState): { title: string; detail: string | null } | null {
+interface ProblemNote {
+  title: string;
+  detail: string | null;
+}
+
+function problemNote(problem: CommandProblem, type: CommandType): ProblemNote {
+  switch (problem.kind) {
+    case 'battery_low':
+      return { title: BATTERY_TOO_LOW, detail: `Let it charge to at least ${MIN_START_BATTERY_PERCENT}%.` };
+    case 'no_effect':
+      return {
+        title: NO_EFFECT[type],
+        detail: 'The app sent the command once and will not repeat it by itself.',
+      };
+    case 'unconfirmed':
+      return {
+        title: `No answer to “${COMMAND_LABEL[type]}”`,
+        detail: 'The robot may or may not have carried it out. The app will not send it again by itself.',
+      };
+    case 'failure':
+      return { title: failureText(problem.failure), detail: null };
+  }
+}
+
+export function commandProblemText({ type, step, problem }: CommandState): ProblemNote | null {
   if (!problem) return null;
-  const failedType = step === 'stopping' ? 'stop' : type;
-  const { title, detail } = {
-    battery_low: {
-      title: BATTERY_TOO_LOW,
-      detail: `Let it charge to at least ${MIN_START_BATTERY_PERCENT}%.`,
-    },
-    no_effect: {
-      title: NO_EFFECT[failedType],
-      detail: 'The app sent the command once and will not repeat it by itself.',
-    },
-    unconfirmed: {
-      title: `No answer to “${COMMAND_LABEL[failedType]}”`,
-      detail: 'The robot may or may not have carried it out. The app will not send it again by itself.',
-    },
-    failure: { title: problem.kind === 'failure' ? failureText(problem.failure) : '', detail: null },
-  }[problem.kind];
+  const { title, detail } = problemNote(problem, step === 'stopping' ? 'stop' : type);
   if (step === 'stopped')
     return { title, detail: 'The run was stopped, but the spot clean has not started.' };
   return { title, detail: step === 'stopping' ? 'The spot clean was not sent.' : detail };

@@ -12,7 +12,6 @@ interface ToneColors {
 }
 
 export interface Palette extends Record<Tone, ToneColors> {
-  isDark: boolean;
   page: string;
   card: string;
   inset: string;
@@ -46,7 +45,6 @@ const shared = {
 
 export const LIGHT: Palette = {
   ...shared,
-  isDark: false,
   robot: { top: '#FFFFFF', side: '#DDE2E9', trim: '#BFC7D1', glass: '#2A2F36' },
   page: '#EEF1F4',
   card: '#FFFFFF',
@@ -66,7 +64,6 @@ export const LIGHT: Palette = {
 
 const DARK: Palette = {
   ...shared,
-  isDark: true,
   robot: { top: '#3A414B', side: '#2A2F36', trim: '#535C68', glass: '#0D1013' },
   page: '#14181C',
   card: '#1D2126',

@@ -16,7 +16,7 @@ import type { ScheduleRow } from '@/lib/schedule/local-copy';
 import { useSession } from '@/store/robot';
 import { editFailureText, scheduleText } from '@/text/schedule';
 import { words } from '@/text/words';
-import { space } from '@/theme/metrics';
+import { size, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/palette';
 import { reportEdit } from './report-edit';
 
@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: space.card, paddingVertical: 2 },
   time: {
     flex: 1,
-    minHeight: 44,
+    minHeight: size.target,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

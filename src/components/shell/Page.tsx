@@ -20,7 +20,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The frame of every screen. Toasts take room of their own, so they never cover a control. */
+/** The frame of every screen. Unless it is `fixed`, toasts take room of their own and cover nothing. */
 export function Page({ header, footer, fixed, pushed, children }: Props): ReactElement {
   const { page } = usePalette();
   const insets = useSafeAreaInsets();
@@ -46,11 +46,7 @@ export function Page({ header, footer, fixed, pushed, children }: Props): ReactE
           </View>
         ) : (
           <>
-            <FormScroll
-              tabIndex={0}
-
-              contentContainerStyle={styles.content}
-            >
+            <FormScroll tabIndex={0} contentContainerStyle={styles.content}>
               {!pinsEnds && <View style={styles.unpadded}>{header}</View>}
               {children}
               {!pinsEnds && footer}

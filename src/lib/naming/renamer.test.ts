@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readName } from '@/lib/robot/name';
 import { MINUTE_MS } from '@/lib/util/clock';
-import { typedName } from '@/testing/names';
+import { LITERAL_NAMES, typedName } from '@/testing/names';
 import { watchedHome } from '@/testing/watched-home';
 
 it('shows the tidied name in the same turn, with no robot in reach', async () => {
@@ -66,16 +66,7 @@ it.each(['reference', 'robart'] as const)(
   async (family) => {
     const { clock, device, phone, session, shown } = await watchedHome(family);
     const accepted = typedName.filter((typed) => readName(typed).problem === null);
-    const literals = [
-      'T8+ & Co #1',
-      'null',
-      '__proto__',
-      '$&',
-      '{name}',
-      '<b>x</b>',
-      '../x',
-      '👨‍👩‍👧'.repeat(32),
-    ];
+    const literals = [...LITERAL_NAMES, '👨‍👩‍👧'.repeat(32)];
     await fc.assert(
       fc.asyncProperty(accepted, async (typed) => {
         const { name } = readName(typed);
